@@ -1,0 +1,85 @@
+import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import { persistReducer, persistStore } from 'redux-persist';
+import { createQueue } from '../rules/queue';
+import { createEngine } from './engine';
+import { createRecordsTable } from './recordsTable';
+import backup from './slices/backup';
+import device from './slices/device';
+import drafts from './slices/drafts';
+import entitlement from './slices/entitlement';
+import lock from './slices/lock';
+import plates from './slices/plates';
+import session from './slices/session';
+import settings from './slices/settings';
+import { writeFailed } from './slices/shared';
+import pages from './slices/trips';
+
+const STORED = { pages, plates, settings, entitlement, drafts, device, backup };
+
+const slices = combineReducers({ ...STORED, session, lock });
+
+const reducer = (state, action) =>
+  writeFailed.match(action) ? { ...state, ...action.payload } : slices(state, action);
+
+/**
+ * Thunks get the services as their extra argument, and with them `storage` and `until`.
+ * The store is empty until `launch` has been dispatched.
+ */
+export function createStore(services) {
+  const table = createRecordsTable(services.records.open);
+  const engine = createEngine(table, combineReducers(STORED)(undefined, { type: 'blank' }));
+
+  const until = (holds) =>
+    new Promise((resolve) => {
+      const check = () => {
+        if (!holds(store.getState())) return;
+        unsubscribe();
+        resolve();
+      };
+      const unsubscribe = store.subscribe(check);
+      check();
+    });
+
+  const storage = {
+    table,
+    engine,
+    /** Saves take turns, so each sees what is stored and can be undone alone. */
+    inTurn: createQueue(),
+    /** Paths put in place since launch. A sweep leaves them, as their records may be on the way. */
+    claimed: new Set(),
+    async load() {
+      const report = await engine.load();
+      persistor.persist();
+      await until((state) => state._persist.rehydrated);
+      return report;
+    },
+    async flush() {
+      await persistor.flush();
+      await engine.outcome();
+    },
+  };
+
+  const store = configureStore({
+    reducer: persistReducer(
+      {
+        key: 'logbook',
+        storage: engine,
+        whitelist: Object.keys(STORED),
+        timeout: 0,
+        serialize: false,
+        deserialize: false,
+      },
+      reducer,
+    ),
+    // Both checks walk the whole logbook on every action.
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument: { ...services, storage, until } },
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+    devTools: false,
+  });
+  const persistor = persistStore(store, { manualPersist: true });
+  return store;
+}

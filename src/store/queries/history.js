@@ -1,0 +1,64 @@
+import { CATEGORIES } from '../../rules/categories';
+import { dayOf } from '../../rules/moments';
+import { inRange } from '../../rules/periods';
+import { compareText, searchKey, tidy } from '../../rules/text';
+import { filedAt, referenceOf } from '../../rules/trips';
+import { perPage } from '../pages';
+import { overviewOf, touchesRange } from './overview';
+
+function searchTextOf(trip) {
+  const { plateText, loadingPoint, deliveryPoint, waybillNo, client, categoryData } = trip;
+  const numbers = CATEGORIES[trip.category].fields
+    .filter((field) => field.searched)
+    .flatMap((field) => categoryData[field.name]);
+  const own = [plateText, loadingPoint, deliveryPoint, waybillNo, client, referenceOf(trip)];
+  return searchKey([...own, ...numbers].join('\n'));
+}
+
+export const searchTextsOf = perPage((page) => {
+  const byTrip = page.map(searchTextOf);
+  return { byTrip, whole: byTrip.join('\n') };
+});
+
+function matchesIn(page, { words, category, status, range }) {
+  if (range && !touchesRange(page, range)) return [];
+  if (status === 'active' && !overviewOf(page).active.length) return [];
+  const texts = words.length ? searchTextsOf(page) : null;
+  if (!words.every((word) => texts.whole.includes(word))) return [];
+  return page.filter(
+    (trip, place) =>
+      (!category || trip.category === category) &&
+      (!status || trip.status === status) &&
+      (!range || inRange(dayOf(filedAt(trip)), range)) &&
+      words.every((word) => texts.byTrip[place].includes(word)),
+  );
+}
+
+const newestFirst = (a, b) => compareText(filedAt(b), filedAt(a));
+
+/** Pages are passed over once they hold nothing newer than the `limit` trips already found. */
+function newestMatches(pages, filters, limit) {
+  let found = [];
+  for (let number = pages.length - 1; number >= 0; number -= 1) {
+    const page = pages[number];
+    if (found.length === limit && overviewOf(page).last <= filedAt(found[limit - 1])) continue;
+    const matches = matchesIn(page, filters).reverse();
+    if (!matches.length) continue;
+    found = found.concat(matches);
+    if (found.length >= limit) found = found.sort(newestFirst).slice(0, limit);
+  }
+  return found.sort(newestFirst);
+}
+
+/**
+ * The newest `limit` trips that match. A search is first taken whole, so that 'AB 12 CD' finds one
+ * plate. Failing that each word may match on its own, so that 'acme lodz' finds a client's route.
+ */
+export function searchTrips(pages, { search = '', ...filters }, limit) {
+  const words = tidy(search).split(' ').map(searchKey).filter(Boolean);
+  const whole = words.length ? [words.join('')] : [];
+  const found = newestMatches(pages, { ...filters, words: whole }, limit);
+  return found.length || words.length < 2
+    ? found
+    : newestMatches(pages, { ...filters, words }, limit);
+}

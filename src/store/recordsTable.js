@@ -1,0 +1,48 @@
+import { createQueue } from '../rules/queue';
+
+const ROWS_PER_READ = 32;
+
+/** A key-value table in SQLite. Calls are queued, so that none joins another's transaction. */
+export function createRecordsTable(open) {
+  const enqueue = createQueue();
+  let database = null;
+
+  const withDatabase = (task) =>
+    enqueue(async () => {
+      if (!database) {
+        const opened = await open();
+        await opened.execAsync(
+          'CREATE TABLE IF NOT EXISTS records (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL)',
+        );
+        database = opened;
+      }
+      return task(database);
+    });
+
+  return {
+    /** Hands over the rows a few at a time, so their text is never all in memory at once. */
+    async read(takeRows) {
+      const sql = 'SELECT key, value FROM records WHERE key > ? ORDER BY key LIMIT ?';
+      let rows = [];
+      do {
+        const after = rows.at(-1)?.key ?? '';
+        rows = await withDatabase((db) => db.getAllAsync(sql, [after, ROWS_PER_READ]));
+        await takeRows(rows);
+      } while (rows.length === ROWS_PER_READ);
+    },
+
+    /** All or nothing. Each change is { key, value }, { key, renameTo }, or { key } to delete. */
+    write: (changes) =>
+      withDatabase((db) =>
+        db.withTransactionAsync(async () => {
+          for (const change of changes) await db.runAsync(...statementFor(change));
+        }),
+      ),
+  };
+}
+
+function statementFor({ key, value, renameTo }) {
+  if (renameTo) return ['UPDATE records SET key = ? WHERE key = ?', [renameTo, key]];
+  if (value === undefined) return ['DELETE FROM records WHERE key = ?', [key]];
+  return ['INSERT OR REPLACE INTO records (key, value) VALUES (?, ?)', [key, value]];
+}

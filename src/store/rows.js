@@ -1,0 +1,52 @@
+import { CATEGORIES } from '../rules/categories';
+
+// How the stored state maps to rows: one for each page of trips, one for each other slice.
+
+export const pageKey = (number) => `page:${number}`;
+export const pageNumberIn = (key) => (/^page:\d{1,6}$/.test(key) ? Number(key.slice(5)) : null);
+
+const isObject = (value) => typeof value === 'object' && value !== null;
+
+/** What lists and totals lean on. A full check of every trip would double the time to load. */
+const looksLikeTrip = (trip) =>
+  typeof trip?.id === 'string' &&
+  typeof trip.startAt === 'string' &&
+  typeof trip.startKm === 'number' &&
+  (trip.status === 'active' ||
+    (typeof trip.endAt === 'string' && typeof trip.endKm === 'number')) &&
+  trip.category in CATEGORIES &&
+  isObject(trip.categoryData) &&
+  isObject(trip.handover) &&
+  Array.isArray(trip.attachments);
+
+function isSound(key, value) {
+  if (pageNumberIn(key) !== null) return Array.isArray(value) && value.every(looksLikeTrip);
+  if (key === 'plates')
+    return Array.isArray(value) && value.every((plate) => plate?.id && plate.plate);
+  return isObject(value) && !Array.isArray(value);
+}
+
+/** A row's value, or undefined when it is damaged. */
+export function parseRow({ key, value }) {
+  try {
+    const parsed = JSON.parse(value);
+    return isSound(key, parsed) ? parsed : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** The rows that differ between two states, found by identity. */
+export function changedRows(before, after) {
+  const changes = [];
+  const compare = (key, was, is) => was !== is && changes.push({ key, value: JSON.stringify(is) });
+  for (const key of Object.keys(before)) {
+    if (key !== 'pages') compare(key, before[key], after[key]);
+  }
+  const count = Math.max(before.pages.length, after.pages.length);
+  for (let number = 0; number < count; number += 1) {
+    if (before.pages[number] === after.pages[number]) continue;
+    compare(pageKey(number), before.pages[number], after.pages[number]);
+  }
+  return changes;
+}
