@@ -1,3 +1,5 @@
+import { createMemoryStorage } from './memoryStorage';
+
 const KEY = 'haulnote.dev.billing';
 const DAY_MS = 24 * 60 * 60 * 1000;
 const TRIAL_DAYS = 14;
@@ -9,14 +11,6 @@ const OFFER = {
   termsUrl: 'https://example.com/terms',
   privacyUrl: 'https://example.com/privacy',
 };
-
-function createMemoryStorage() {
-  const values = new Map();
-  return {
-    getItem: (key) => values.get(key) ?? null,
-    setItem: (key, value) => values.set(key, value),
-  };
-}
 
 /**
  * An app store that sells Pro for nothing. `storage` is shaped like localStorage, and may be
