@@ -31,7 +31,7 @@ export default function SingleTab({ children }) {
   if (!hasWaited) return null;
   return (
     <View role="main" style={styles.page}>
-      <Text role="heading" style={styles.title}>
+      <Text role="heading" aria-level={1} style={styles.title}>
         Haulnote is open in another tab
       </Text>
       <Text style={styles.text}>Close that tab, and the logbook opens here.</Text>
