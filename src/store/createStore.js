@@ -12,11 +12,12 @@ import plates from './slices/plates';
 import session from './slices/session';
 import settings from './slices/settings';
 import { writeFailed } from './slices/shared';
+import transfer from './slices/transfer';
 import pages from './slices/trips';
 
 const STORED = { pages, plates, settings, entitlement, drafts, device, backup };
 
-const slices = combineReducers({ ...STORED, session, lock });
+const slices = combineReducers({ ...STORED, session, lock, transfer });
 
 const reducer = (state, action) =>
   writeFailed.match(action) ? { ...state, ...action.payload } : slices(state, action);

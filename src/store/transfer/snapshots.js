@@ -1,0 +1,56 @@
+import {
+  checkedIndex,
+  checkedTrips,
+  createUniquenessCheck,
+  decodeJson,
+  encodeJson,
+  INDEX,
+  newIndex,
+  partName,
+} from '../../rules/snapshot';
+import { namedPaths } from '../fileActions';
+import { perPage } from '../pages';
+import { crc32, keptBytes } from './bytes';
+import { createProgress } from './progress';
+
+const checksumOf = perPage((page) => crc32(encodeJson(page)));
+
+/** A logbook as the `names` of a folder's entries. Each is made only when it is `read`. */
+export async function takeSnapshot(logbook, files) {
+  const { pages, plates, settings } = logbook;
+  const checkUnique = createUniquenessCheck(logbook);
+  const pace = createProgress();
+  const parts = new Map();
+  for (const [number, page] of pages.entries()) {
+    checkUnique(page);
+    if (page.length) parts.set(partName(number, checksumOf(page)), page);
+    await pace.step();
+  }
+  const paths = namedPaths(logbook);
+  const index = newIndex({ plates, settings, parts: [...parts.keys()], fileCount: paths.length });
+
+  return {
+    names: [INDEX, ...index.parts, ...paths],
+    async read(name) {
+      if (name === INDEX) return encodeJson(index);
+      if (parts.has(name)) return encodeJson(checkedTrips(name, parts.get(name)));
+      return keptBytes(files, name);
+    },
+  };
+}
+
+/** The checked { trips, plates, settings } of a snapshot. `progress` keeps room for its files. */
+export async function readRecords(read, progress) {
+  const readJson = async (name) => decodeJson(name, await read(name));
+  const { plates, settings, parts, fileCount } = checkedIndex(await readJson(INDEX));
+  const checkUnique = createUniquenessCheck({ plates, settings });
+  const pages = [];
+  progress.start(parts.length + fileCount);
+  for (const name of parts) {
+    const trips = checkedTrips(name, await readJson(name));
+    checkUnique(trips);
+    pages.push(trips);
+    await progress.step();
+  }
+  return { trips: pages.flat(), plates, settings };
+}
