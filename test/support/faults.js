@@ -1,7 +1,7 @@
 import { createStore } from '../../src/store/createStore';
 import { launchStore } from './stores';
 
-const FAULTS = ['fail', 'stop before', 'stop after'];
+export const FAULTS = ['fail', 'stop before', 'stop after'];
 
 const never = () => new Promise(() => {});
 
@@ -63,41 +63,55 @@ export function interceptCalls(services, intercept) {
   };
 }
 
+/**
+ * The `services` for one run of the app, and `run(act, fault, position)`, which gives the call at
+ * that position of the action that fault. It resolves with the `outcome` and the `calls` made.
+ */
+export function breakable(phone) {
+  let plan = null;
+  let isStopped = false;
+  let inTransaction = false;
+
+  function stop() {
+    isStopped = true;
+    plan.end({ outcome: 'stopped' });
+    return never();
+  }
+
+  const services = interceptCalls(phone, async (name, call) => {
+    if (isStopped) return never();
+    const fault = plan && plan.calls.push(name) === plan.position ? plan.fault : null;
+    if (fault === 'fail') throw new Error(`${name} failed`);
+    if (fault === 'stop before') return stop();
+    if (/^(BEGIN|COMMIT|ROLLBACK)$/.test(name)) inTransaction = name === 'BEGIN';
+    const result = await call();
+    if (isStopped) return never();
+    return fault === 'stop after' ? stop() : result;
+  });
+
+  async function run(act, fault, position) {
+    const calls = [];
+    const ending = await new Promise((end) => {
+      plan = { fault, position, calls, end };
+      Promise.resolve(act()).then(
+        (result) => end({ outcome: 'confirmed', result }),
+        (error) => end({ outcome: 'rejected', error }),
+      );
+    });
+    plan = null;
+    // SQLite undoes an unfinished transaction when the database is next opened.
+    if (isStopped && inTransaction) await (await phone.records.open()).execAsync('ROLLBACK');
+    return { ...ending, calls };
+  }
+
+  return { services, run };
+}
+
 async function attempt({ arrange, act, launched = true }, fault, position) {
   const context = await arrange();
-  const calls = [];
-  let phase = 'launching';
-  let inTransaction = false;
-  let stop;
-  const stopped = new Promise((resolve) => {
-    stop = () => {
-      phase = 'stopped';
-      resolve({ outcome: 'stopped' });
-      return never();
-    };
-  });
-
-  const services = interceptCalls(context.services, async (name, run) => {
-    if (phase === 'stopped') return never();
-    const now = phase === 'acting' && calls.push(name) === position ? fault : null;
-    if (now === 'fail') throw new Error(`${name} failed`);
-    if (now === 'stop before') return stop();
-    if (/^(BEGIN|COMMIT|ROLLBACK)$/.test(name)) inTransaction = name === 'BEGIN';
-    const result = await run();
-    return now === 'stop after' || phase === 'stopped' ? stop() : result;
-  });
-
+  const { services, run } = breakable(context.services);
   const store = launched ? await launchStore(services) : createStore(services);
-  phase = 'acting';
-  const acted = Promise.resolve(act(store, context)).then(
-    (result) => ({ outcome: 'confirmed', result }),
-    (error) => ({ outcome: 'rejected', error }),
-  );
-  const ending = await Promise.race([acted, stopped]);
-  if (phase === 'acting') phase = 'over';
-  // SQLite undoes an unfinished transaction when the database is next opened.
-  else if (inTransaction) await (await context.services.records.open()).execAsync('ROLLBACK');
-  return { ...context, ...ending, store, calls };
+  return { ...context, ...(await run(() => act(store, context), fault, position)), store };
 }
 
 /**

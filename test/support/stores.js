@@ -42,6 +42,13 @@ export async function rowsOf(services) {
   return Object.fromEntries(rows.map(({ key, value }) => [key, value]));
 }
 
+/** Changes the database behind the app's back. */
+export const runSql = async (services, sql, params) =>
+  (await services.records.open()).runAsync(sql, params);
+
+/** The text in a kept file. */
+export const textAt = async ({ files, handles }, path) => handles.textOf(await files.uriOf(path));
+
 /** The paths that a record names and the phone does not have. */
 export function missingFiles(store, services) {
   const kept = services.handles.keptPaths();

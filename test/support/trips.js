@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { emptyHandover } from '../../src/rules/handover';
+import { emptyHandover, withChecks } from '../../src/rules/handover';
 
 const MORNING = '2027-03-29T08:00:00+03:00';
 
@@ -46,6 +46,8 @@ export function makeTrip(values = {}) {
   };
 }
 
+export const makeTrips = (count) => Array.from({ length: count }, () => makeTrip());
+
 export const chassisNumber = (serial) => `WVWZZZ1KZAW${String(serial).padStart(6, '0')}`;
 
 /** The values of an Automotive load, with the chassis numbers 1 to `count`. */
@@ -75,3 +77,15 @@ export const workedWeek = () =>
       plannedKm,
     }),
   );
+
+/** The trip with `subject` inspected at `end`. Each mark is { kind }, with a `part` on a vehicle. */
+export function inspected(trip, end, subject, ...found) {
+  const marks = found.map((it) => ({
+    id: randomUUID(),
+    part: null,
+    note: null,
+    photoIds: [],
+    ...it,
+  }));
+  return withChecks(trip, end, { [subject]: { at: trip.startAt, marks } });
+}
