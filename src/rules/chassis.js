@@ -1,5 +1,5 @@
 import { LIMITS } from './limits';
-import { asCode, counted, shortened, visible } from './text';
+import { asCode, counted, shortened, tidy, visible } from './text';
 
 const LENGTH = 17;
 export const CHASSIS_PATTERN = /^[A-HJ-NPR-Z0-9]{17}$/;
@@ -7,7 +7,7 @@ export const CHASSIS_PATTERN = /^[A-HJ-NPR-Z0-9]{17}$/;
 export function parseChassis(text) {
   const value = asCode(text);
   if (CHASSIS_PATTERN.test(value)) return { value };
-  const shown = shortened(value, 24);
+  const shown = shortened(value || tidy(text), 24);
   if (value.length !== LENGTH) {
     return {
       error: `${shown} has ${counted(value.length, 'character')}. A chassis number has 17.`,
@@ -35,50 +35,62 @@ export function chassisWarning(number) {
     : "The check digit doesn't match. Compare the number with the vehicle.";
 }
 
-const NUMBERING = /^(?:#?\d{1,2}[.)](?!\d\b)\s*|#?\d{1,2}(?:\s+|-(?=\w{17})|$)|[-–•*]\s+)/;
-const isNumber = (words) => CHASSIS_PATTERN.test(asCode(words.join('')));
+const NUMBERING = /^#?\d{1,2}(?:[.):-](?!\d{1,2}\b)|\s|$)/;
+// A group is a run of anything but spaces, punctuation, symbols and emoji.
+const GROUP = /[^\s!-/:-@[-`{-\u00bf\u2000-\u303f\ud800-\udfff\ufe0f\uff01-\uff0f\uff1a-\uff20]+/g;
+const TWO_SYLLABLES = /^(?=[a-z]{5,}$).*[aeiouy][^aeiouy]+[aeiouy]/i;
+const PADDED_IN_FRONT = /\w\W+\w{15,16}$/;
+
+const isNumber = (text) => CHASSIS_PATTERN.test(asCode(text));
 
 /** Long enough, and with enough digits, to be a mistyped number and not a model's name. */
-const isNearMiss = (text, shortest) =>
-  asCode(text).length >= shortest && /\d{4}/.test(asCode(text));
+const isNearMiss = (group) => group.length >= 12 && /\d{3}/.test(group);
+const endsInSerial = (text) => /^.{9,}\d{5}$/.test(asCode(text));
 
-/**
- * How many words from `start` make one number. A number typed in groups is joined only where the
- * join is plain: otherwise a model's name could pad out a number that is a character short.
- */
-function lengthOfNumberAt(words, start) {
-  if (isNumber([words[start]])) return 1;
-  for (let end = start + 2; end <= Math.min(words.length, start + LENGTH); end += 1) {
-    const groups = words.slice(start, end);
-    if (!isNumber(groups) || groups.some((group) => asCode(group).length > 14)) continue;
-    const standsAlone = start === 0 && end === words.length;
-    if (standsAlone || (groups[0].length >= 3 && /\d{4}$/.test(asCode(groups.join(''))))) {
-      return groups.length;
-    }
+/** 'Renault Megane 2019' has 17 such characters too, so in a list only a plain case is joined. */
+const isNumberInGroups = (text, groups) =>
+  isNumber(text) &&
+  endsInSerial(text) &&
+  /[a-z]/.test(text) !== /[A-Z]/.test(text) &&
+  Math.min(groups[0].length, groups.at(-1).length) >= 3 &&
+  !groups.some((group) => TWO_SYLLABLES.test(group));
+
+/** The number, or the near miss, that the text starts with. */
+function numberStarting(text) {
+  const groups = [];
+  for (const { 0: group, index } of text.matchAll(GROUP)) {
+    groups.push(group);
+    const joined = text.slice(0, index + group.length);
+    if (groups.length === 1 ? isNumber(joined) : isNumberInGroups(joined, groups)) return joined;
+    if (groups.join('').length >= LENGTH) break;
   }
-  return 0;
+  return isNearMiss(groups[0]) ? groups[0] : null;
 }
 
-function readCell(cell, found) {
-  const words = cell.split(/[\s:/()[\]"“”]+|\.(?:\s|$)/).filter(asCode);
-  let rest = [];
-  const closeRest = () => {
-    const text = rest.join(' ');
-    const looksLikeNumber = isNearMiss(text, 14) && /\d{5}$/.test(asCode(text));
-    if (text) (looksLikeNumber ? found.candidates : found.skipped).push(text);
-    rest = [];
-  };
-  for (let at = 0; at < words.length;) {
-    const length = lengthOfNumberAt(words, at) || Number(isNearMiss(words[at], 12));
-    if (length) {
-      closeRest();
-      found.candidates.push(words.slice(at, at + length).join(' '));
-    } else {
-      rest.push(words[at]);
-    }
-    at += length || 1;
+/** Cuts a cell into its numbers and the words between them: [{ text, isNumber }]. */
+function piecesOf(cell) {
+  const pieces = [];
+  for (const { 0: group, index } of cell.matchAll(GROUP)) {
+    const last = pieces.at(-1);
+    if (last && index < last.index + last.text.length) continue;
+    const number = numberStarting(cell.slice(index));
+    if (number) pieces.push({ index, text: number, isNumber: true });
+    else if (last && !last.isNumber) last.text = cell.slice(last.index, index + group.length);
+    else pieces.push({ index, text: group, isNumber: false });
   }
-  closeRest();
+  return pieces;
+}
+
+/** The `candidates` to be added or corrected, and the `skipped` words. */
+function sortOut(cells) {
+  if (cells.length === 1 && isNumber(cells[0]) && !PADDED_IN_FRONT.test(cells[0])) {
+    return { candidates: [{ text: cells[0], isNumber: true }], skipped: [] };
+  }
+  const pieces = cells.flatMap((cell) => piecesOf(cell.replace(NUMBERING, '')));
+  const candidates = pieces.filter((piece) => piece.isNumber || endsInSerial(piece.text));
+  if (!candidates.length) return { candidates: cells.map((text) => ({ text })), skipped: [] };
+  const skipped = pieces.filter((piece) => !candidates.includes(piece));
+  return { candidates, skipped: [...new Set(skipped.map((piece) => piece.text))] };
 }
 
 /**
@@ -95,28 +107,27 @@ export function readChassisList(text, listed = []) {
     .split(/[\r\n\t,;|]+/)
     .map((cell) => cell.trim())
     .filter(Boolean);
-  let found = { candidates: [], skipped: [] };
-  for (const cell of cells) {
-    const words = cell.split(/\s+/);
-    const isOneNumber = lengthOfNumberAt(words, 0) === words.length;
-    readCell(isOneNumber ? cell : cell.replace(NUMBERING, ''), found);
-  }
-  if (!found.candidates.length) found = { candidates: cells, skipped: [] };
+  const { candidates, skipped } = sortOut(cells);
 
   const added = [];
   const problems = [];
-  for (const candidate of found.candidates) {
-    const { value, error = listError(value, [...listed, ...added]) } = parseChassis(candidate);
-    if (error) problems.push({ text: candidate, error });
+  for (const candidate of candidates) {
+    const { value, error } = parseCandidate(candidate, [...listed, ...added]);
+    if (error) problems.push({ text: candidate.text, error });
     else added.push(value);
   }
-  return { added, problems, skipped: [...new Set(found.skipped)] };
+  return { added, problems, skipped };
 }
 
-function listError(number, listed) {
-  if (listed.includes(number)) return `${number} is already in the list.`;
-  if (listed.length >= LIMITS.chassisNumbers) {
-    return `A trip can't have more than ${LIMITS.chassisNumbers} chassis numbers.`;
+function parseCandidate(candidate, listed) {
+  const { value, error } = parseChassis(candidate.text);
+  if (error) return { error };
+  if (!candidate.isNumber) {
+    return { error: `${candidate.text} may not be a chassis number. If it is, add it on its own.` };
   }
-  return null;
+  if (listed.includes(value)) return { error: `${value} is already in the list.` };
+  if (listed.length >= LIMITS.chassisNumbers) {
+    return { error: `A trip can't have more than ${LIMITS.chassisNumbers} chassis numbers.` };
+  }
+  return { value };
 }

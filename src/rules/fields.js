@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { CHASSIS_PATTERN, readChassisList } from './chassis';
 import { LIMITS } from './limits';
 import { parseDecimal, parseWhole, showNumber, showSigned } from './numbers';
-import { tidy, visible } from './text';
+import { shortened, tidy, visible } from './text';
 
 /*
  * A field describes one input for everything that handles it.
@@ -32,8 +32,8 @@ function field({ read, stored, empty = null, max = LIMITS.fieldLength, ...descri
     stored: required || empty !== null ? stored : z.nullable(stored),
     parse(raw, values) {
       if (isBlank(raw)) return required ? { error: missing } : { value: empty };
-      if (typeof raw === 'string' && raw.trim().length > max) {
-        const length = raw.trim().length;
+      const length = typeof raw === 'string' ? visible(raw).trim().length : 0;
+      if (length > max) {
         return { error: `${label} can't be longer than ${max} characters. This has ${length}.` };
       }
       return read(raw, values);
@@ -49,7 +49,7 @@ export const textField = (description) =>
   field({
     keyboard: 'words',
     read: (raw) => ({ value: tidy(raw) }),
-    // Normalising and upper-casing can lengthen a text that was within the limit as typed.
+    // Upper-casing can lengthen a plate that was within the limit as typed.
     stored: storedText(description.required, 3 * LIMITS.fieldLength),
     ...description,
   });
@@ -60,7 +60,7 @@ export const notesField = (description) =>
     multiline: true,
     max: LIMITS.notesLength,
     read: (raw) => ({ value: visible(raw).replace(/\r\n?/g, '\n').trim() }),
-    stored: storedText(false, 3 * LIMITS.notesLength),
+    stored: storedText(false, LIMITS.notesLength),
     ...description,
   });
 
@@ -138,10 +138,14 @@ export const chassisField = (description) =>
     input: 'chassis',
     required: true,
     read({ rows, pending }) {
-      const listed = rows.map((row) => row.number);
-      const { added, problems } = readChassisList(pending, listed);
-      if (problems.length) return { error: problems[0].error };
-      const value = [...listed, ...added];
+      const listed = readChassisList(rows.map((row) => row.number).join('\n'));
+      const typed = readChassisList(pending, listed.added);
+      const [problem] = [...listed.problems, ...typed.problems];
+      if (problem) return { error: problem.error };
+      const [word] = [...listed.skipped, ...typed.skipped];
+      if (word)
+        return { error: `${shortened(word, 24)} isn't a chassis number. Correct or remove it.` };
+      const value = [...listed.added, ...typed.added];
       return value.length ? { value } : { error: 'Add at least one chassis number.' };
     },
     toInput: (numbers) => ({

@@ -31,8 +31,9 @@ export const stampAfter = (previous, now) =>
 export const showDay = (day, pattern = 'd MMM yyyy') => format(parseISO(day), pattern);
 export const showMoment = (moment) => `${showDay(dayOf(moment))}, ${moment.slice(11, 16)}`;
 
+/** No time has passed on a trip that starts later, or when the clock was set back. */
 export function showDuration(ms) {
-  const minutes = Math.floor(ms / MINUTE);
+  const minutes = Math.max(0, Math.floor(ms / MINUTE));
   const hours = Math.floor(minutes / 60);
   if (hours >= 24) return `${Math.floor(hours / 24)} d ${hours % 24} h`;
   return hours ? `${hours} h ${minutes % 60} min` : `${minutes} min`;

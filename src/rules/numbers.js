@@ -6,7 +6,7 @@ const MINUS = '−';
 const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g;
 const WHOLE =
   /^(?:\d+|\d{1,3}(?: \d{3})+|[1-9]\d{0,2}([.,'])\d{3}(?:\1\d{3})*|[1-9]\d?(?:,\d\d)+,\d{3})$/;
-const THOUSANDS_OR_DECIMALS = /^([1-9]\d{0,2})[.,](\d{3})$/;
+const THOUSANDS_OR_DECIMALS = /^0*([1-9]\d{0,2})[.,](\d{3})$/;
 
 function plain(text, unit) {
   const typed = tidy(text)
