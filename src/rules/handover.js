@@ -81,6 +81,11 @@ export function withChecks(trip, end, changed) {
   return withEnd(trip, end, { checks: Object.fromEntries(all.filter(([, check]) => check)) });
 }
 
+export const markWithPhoto = (trip, photoId) =>
+  Object.values(trip.handover)
+    .flatMap(({ checks }) => Object.values(checks).flatMap((check) => check.marks))
+    .find((mark) => mark.photoIds.includes(photoId));
+
 /** Changes one mark, wherever it is. */
 export function withMark(trip, markId, change) {
   for (const [end, { checks }] of Object.entries(trip.handover)) {
@@ -101,7 +106,10 @@ export function withMark(trip, markId, change) {
  */
 export function handoverAfterEdit(trip, edited, savedAs) {
   const claimed = Object.values(savedAs);
-  const formerly = (subject) => savedAs[subject] ?? (claimed.includes(subject) ? null : subject);
+  // A form that is saved a second time names former numbers that the trip no longer has.
+  const isApplied = claimed.some((number) => !subjectsOf(trip).includes(number));
+  const formerly = (subject) =>
+    isApplied ? subject : (savedAs[subject] ?? (claimed.includes(subject) ? null : subject));
   return eachEnd((end) => {
     const record = trip.handover[end];
     const checks = subjectsOf(edited).map((subject) => [subject, record.checks[formerly(subject)]]);

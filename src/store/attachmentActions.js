@@ -1,6 +1,6 @@
 import { filesIn } from '../rules/attachments';
 import { extensionOf } from '../rules/fileNames';
-import { withMark } from '../rules/handover';
+import { markWithPhoto, withMark } from '../rules/handover';
 import { LIMITS } from '../rules/limits';
 import { momentAt } from '../rules/moments';
 import { Refusal } from '../rules/refusal';
@@ -27,22 +27,24 @@ function roomIn(state, { tripId, kind }) {
   return LIMITS.filesPerGroup - used;
 }
 
+const picked = (via) => (pick) =>
+  via === 'camera'
+    ? { uri: pick.uri, name: null, mime: 'image/jpeg', source: 'camera' }
+    : { ...pick, source: 'file' };
+
 /** Opens the camera, the library or the document picker. Resolves with picks for `attachFile`. */
 export const pickFiles =
   (target, via) =>
   async (dispatch, getState, { pickers }) => {
     const limit = roomIn(getState(), target);
-    if (via === 'camera') {
-      // Android may end the app while the camera is open. The next launch finds the target here.
-      await dispatch(commit(deviceNoted({ cameraTarget: target })));
-      return (await pickers.camera()).map(fromCamera);
-    }
-    const picking =
-      via === 'library' ? pickers.library({ limit }) : pickers.documents({ multiple: true });
-    return (await picking).map((pick) => ({ ...pick, source: 'file' }));
+    // Android may end the app while a picker is open. The next launch finds here what it was for.
+    await dispatch(commit(deviceNoted({ lastPick: { target, via } })));
+    const open = () => {
+      if (via === 'camera') return pickers.camera();
+      return via === 'library' ? pickers.library({ limit }) : pickers.documents({ multiple: true });
+    };
+    return (await open()).map(picked(via));
   };
-
-const fromCamera = ({ uri }) => ({ uri, name: null, mime: 'image/jpeg', source: 'camera' });
 
 /** Resolves with the new attachment's id. After a failure the same pick can be tried again. */
 export const attachFile = (target, pick) => async (dispatch, getState) => {
@@ -83,12 +85,12 @@ export const attachFile = (target, pick) => async (dispatch, getState) => {
   return id;
 };
 
-/** { target, picks } for a photo that was being taken when Android ended the app. */
+/** { target, picks } for the photos that were being taken or chosen when Android ended the app. */
 export const findInterruptedPhotos =
   () =>
   async (_dispatch, getState, { pickers }) => {
-    const target = getState().device.cameraTarget;
-    return { target, picks: target ? (await pickers.pendingPhotos()).map(fromCamera) : [] };
+    const { target = null, via } = getState().device.lastPick ?? {};
+    return { target, picks: target ? (await pickers.pendingPhotos()).map(picked(via)) : [] };
   };
 
 export const saveReceipt = (tripId, attachmentId, { amount, currency }) =>
@@ -105,7 +107,10 @@ export const saveReceipt = (tripId, attachmentId, { amount, currency }) =>
   });
 
 export const deleteAttachment = (tripId, attachmentId) =>
-  changeTrip(tripId, (trip) => ({
-    ...trip,
-    attachments: trip.attachments.filter((file) => file.id !== attachmentId),
-  }));
+  changeTrip(tripId, (trip) => {
+    const isKept = (id) => id !== attachmentId;
+    const rest = { ...trip, attachments: trip.attachments.filter((file) => isKept(file.id)) };
+    const mark = markWithPhoto(trip, attachmentId);
+    if (!mark) return rest;
+    return touched(withMark(rest, mark.id, (m) => ({ ...m, photoIds: m.photoIds.filter(isKept) })));
+  });

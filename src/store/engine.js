@@ -1,6 +1,6 @@
 import { createQueue } from '../rules/queue';
 import { FORMAT_VERSION } from '../rules/records';
-import { changedRows, pageKey, pageNumberIn, parseRow } from './rows';
+import { changedRows, PAGE_COUNT, pageKey, pageNumberIn, parseRow } from './rows';
 
 const FORMAT = 'format';
 const DAMAGED = 'damaged:';
@@ -24,17 +24,20 @@ export function createEngine(table, blank) {
   // Housekeeping found by `load`. It rides with the next save, so that opening never writes.
   let chores = [];
   let damagedKeys = [];
+  let isNew = false;
 
-  async function load() {
+  async function read() {
     const state = { ...blank };
     const pages = [];
     const keys = [];
     const unreadable = new Set();
+    let pageCount = 0;
     await table.read((rows) => {
       for (const row of rows) {
         const number = pageNumberIn(row.key);
         keys.push(row.key);
         if (row.key === FORMAT) checkFormat(row.value);
+        if (row.key === PAGE_COUNT) pageCount = Number(row.value) || 0;
         if (number === null && !(row.key in blank)) continue;
         const value = parseRow(row);
         if (!value) unreadable.add(row.key);
@@ -46,7 +49,7 @@ export function createEngine(table, blank) {
 
     chores = keys.length ? [] : [{ key: FORMAT, value: String(FORMAT_VERSION) }];
     damagedKeys = keys.filter((key) => key.startsWith(DAMAGED));
-    for (let number = 0; number < pages.length; number += 1) {
+    for (let number = 0; number < Math.max(pages.length, pageCount); number += 1) {
       if (pages[number]) continue;
       // Pages are numbered without gaps, so a missing one was lost.
       pages[number] = [];
@@ -60,7 +63,7 @@ export function createEngine(table, blank) {
       damagedKeys.push(renameTo);
     }
     stored = { ...state, pages };
-    return { damaged: damagedKeys.length, isNew: keys.length === 0 };
+    isNew = keys.length === 0;
   }
 
   async function write(changes) {
@@ -69,7 +72,13 @@ export function createEngine(table, blank) {
   }
 
   return {
-    load,
+    /** Reads once. A second reading could overlap a save and take the older rows for the stored. */
+    load: () =>
+      enqueue(async () => {
+        if (!stored) await read();
+        return { damaged: damagedKeys.length, isNew };
+      }),
+
     getItem: async () => stored,
 
     /** Never rejects, since redux-persist would swallow that. `outcome` has the result. */

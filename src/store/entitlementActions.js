@@ -36,6 +36,8 @@ const NO_STORE = "Purchases aren't available in this version of Haulnote.";
 const REFUSED = 'The store refused the request. Your plan is unchanged.';
 const UNREACHABLE =
   "The store can't be reached. Your plan is unchanged. Try again when you are online.";
+const NOT_SAVED =
+  "The store's answer couldn't be saved. Free some storage, then use Restore purchases.";
 
 /** `call` is 'startTrial', 'subscribe' or 'restore'. Resolves with whether the user now has Pro. */
 export const askBilling =
@@ -47,7 +49,9 @@ export const askBilling =
       throw new Refusal(cause.code === 'refused' ? REFUSED : UNREACHABLE, { cause });
     });
     if (!told) return false;
-    await dispatch(commit(({ entitlement }) => settled(entitlement, told)));
+    await dispatch(commit(({ entitlement }) => settled(entitlement, told))).catch((cause) => {
+      throw new Refusal(NOT_SAVED, { cause });
+    });
     if (selectIsPro(getState())) return true;
     throw new Refusal(
       call === 'restore'

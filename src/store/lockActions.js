@@ -7,6 +7,10 @@ const LOCK_AFTER_MS = 60000;
 // The lock holds without the app switcher's shield, so a failure to set that stops nothing.
 const shield = (lock, on) => Promise.allSettled([lock.shield(on)]);
 
+/** Verifying starts the 60 s again. They go on counting if the app is in the background by then. */
+const verified = (changes) => (dispatch, getState) =>
+  dispatch(lockChanged({ ...changes, leftAt: getState().lock.leftAt && Date.now() }));
+
 const refreshEnrolment =
   () =>
   async (dispatch, _getState, { lock }) => {
@@ -30,7 +34,7 @@ export const unlock =
   () =>
   async (dispatch, _getState, { lock }) => {
     if (await lock.verify('Unlock Haulnote').catch(() => false)) {
-      dispatch(lockChanged({ locked: false, leftAt: null }));
+      dispatch(verified({ locked: false }));
       return true;
     }
     if ((await dispatch(refreshEnrolment())) !== 'none') return false;
@@ -48,7 +52,7 @@ export const setLock =
       throw new Refusal(`Not verified, so the lock stays ${enabled ? 'off' : 'on'}.`);
     }
     await lock.writeFlag(enabled);
-    dispatch(lockChanged({ enabled, leftAt: null, lapsed: false }));
+    dispatch(verified({ enabled, lapsed: false }));
     await shield(lock, enabled);
   };
 

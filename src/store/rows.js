@@ -2,6 +2,9 @@ import { CATEGORIES } from '../rules/categories';
 
 // How the stored state maps to rows: one for each page of trips, one for each other slice.
 
+/** This row is how a lost last page is noticed. */
+export const PAGE_COUNT = 'pageCount';
+
 export const pageKey = (number) => `page:${number}`;
 export const pageNumberIn = (key) => (/^page:\d{1,6}$/.test(key) ? Number(key.slice(5)) : null);
 
@@ -16,7 +19,8 @@ const looksLikeTrip = (trip) =>
     (typeof trip.endAt === 'string' && typeof trip.endKm === 'number')) &&
   trip.category in CATEGORIES &&
   isObject(trip.categoryData) &&
-  isObject(trip.handover) &&
+  isObject(trip.handover?.loading?.checks) &&
+  isObject(trip.handover.delivery?.checks) &&
   Array.isArray(trip.attachments);
 
 function isSound(key, value) {
@@ -43,6 +47,7 @@ export function changedRows(before, after) {
   for (const key of Object.keys(before)) {
     if (key !== 'pages') compare(key, before[key], after[key]);
   }
+  compare(PAGE_COUNT, before.pages.length, after.pages.length);
   const count = Math.max(before.pages.length, after.pages.length);
   for (let number = 0; number < count; number += 1) {
     if (before.pages[number] === after.pages[number]) continue;

@@ -2,6 +2,7 @@ import { rangeError } from '../rules/periods';
 import { Refusal } from '../rules/refusal';
 import { commit } from './commit';
 import { discardFiles, removeFiles, storeImage } from './fileActions';
+import { deviceNoted } from './slices/device';
 import { phoneSettingsChanged, settingsChanged } from './slices/settings';
 
 // PNG keeps a logo's transparency.
@@ -33,6 +34,8 @@ export const removeLogo = () => setLogoPath(null);
 export const chooseLogo =
   () =>
   async (dispatch, _getState, { pickers }) => {
+    // Or a logo that is picked while Android ends the app would pass for a trip's photo.
+    await dispatch(commit(deviceNoted({ lastPick: null })));
     const [pick] = await pickers.library({ limit: 1 });
     if (!pick) return;
     await dispatch(storeImage(pick, LOGO, ({ path }) => dispatch(setLogoPath(path))));

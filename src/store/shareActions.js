@@ -17,12 +17,7 @@ export const shareTripFile =
   async (dispatch, _getState, { files }) => {
     const uri = await files.uriOf(path);
     if (!uri) throw new Refusal('This file is missing from the phone.');
-    const name = tripFileName(trip, extensionOf(path), what);
-    const reader = await files.openReader(uri);
-    const bytes = await reader.read(0, reader.size).finally(() => reader.close());
-    const copy = await files.openScratch(name);
-    await copy.write(bytes);
-    await dispatch(shareFile(await copy.close(), { name, mime }));
+    await dispatch(shareFile(uri, { name: tripFileName(trip, extensionOf(path), what), mime }));
   };
 
 /** Every stored row as it is, damaged ones too: a line with its key, then a line with its text. */

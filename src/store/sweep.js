@@ -8,23 +8,24 @@ import { deviceNoted } from './slices/device';
 const DAYS_BETWEEN_SWEEPS = 7;
 
 /**
- * Removes the files that no record names. It waits while records may be missing: in a new
- * database, or when a damaged row is set aside.
+ * Removes the files that no record names. It waits while records may be missing: until a load has
+ * succeeded, in a new database, and while a damaged row is set aside.
  */
 export const sweepStrayFiles =
   () =>
   async (dispatch, getState, { files, storage }) => {
     const { session, device } = getState();
+    if (session.status !== 'ready' || session.isNew || session.damaged) return;
     const today = dayAt(Date.now());
     const lately = { from: daysAfter(today, 1 - DAYS_BETWEEN_SWEEPS), to: today };
-    if (session.isNew || session.damaged || (device.sweptOn && inRange(device.sweptOn, lately)))
-      return;
+    if (device.sweptOn && inRange(device.sweptOn, lately)) return;
 
     const present = [...(await files.list('files')), ...(await files.list('thumbs'))];
+    // A file on its way in has no record yet, and while it is copied not even its name.
+    if (storage.claimed.size) return;
     const named = new Set(namedPaths(await dispatch(storedState())));
     for (const path of present) {
-      const original = path.replace(/^thumbs\//, 'files/');
-      if (!named.has(original) && !storage.claimed.has(original)) await files.remove(path);
+      if (!named.has(path.replace(/^thumbs\//, 'files/'))) await files.remove(path);
     }
     await dispatch(commit(deviceNoted({ sweptOn: today })));
   };

@@ -16,10 +16,10 @@ const tripsOf = (page, plateId) => tripsByPlate(page).get(plateId) ?? [];
 const ZONE_DAYS = 2;
 
 /**
- * The end km of the plate's completed trip that started most recently before this one, or null.
+ * The plate's trip that started most recently before this one, among those that `counts` admits.
  * Of trips that start in the same minute, the one made first is the earlier.
  */
-export function lastEndKm(pages, { id, plateId, startAt }) {
+export function tripBefore(pages, { id, plateId, startAt }, counts = () => true) {
   const before = timeOf(startAt);
   let best = null;
   let tied = null;
@@ -29,7 +29,7 @@ export function lastEndKm(pages, { id, plateId, startAt }) {
     for (let place = trips.length - 1; place >= 0; place -= 1) {
       const trip = trips[place];
       if (trip.id === id) tied = null;
-      if (trip.id === id || !isCompleted(trip)) continue;
+      if (trip.id === id || !counts(trip)) continue;
       const time = timeOf(trip.startAt);
       if (time === before) tied ??= trip;
       else if (time < before && !(best?.time >= time)) {
@@ -37,8 +37,11 @@ export function lastEndKm(pages, { id, plateId, startAt }) {
       }
     }
   }
-  return (tied ?? best?.trip)?.endKm ?? null;
+  return tied ?? best?.trip;
 }
+
+/** The end km of the plate's completed trip before this one, or null. */
+export const lastEndKm = (pages, trip) => tripBefore(pages, trip, isCompleted)?.endKm ?? null;
 
 const RECENT_TRIPS = 100;
 

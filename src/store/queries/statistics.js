@@ -2,9 +2,8 @@ import { CATEGORIES } from '../../rules/categories';
 import { dayOf, timeOf } from '../../rules/moments';
 import { daysAfter } from '../../rules/periods';
 import { groupTrips, totalsOf } from '../../rules/totals';
-import { isCompleted } from '../../rules/trips';
 import { overviewOf, tripsEndedIn } from './overview';
-import { lastEndKm, platesAmong, tripsByPlate } from './plateHistory';
+import { platesAmong, tripBefore, tripsByPlate } from './plateHistory';
 
 /**
  * The km that a truck ran before each of `trips`, since the logged trip before it. An odometer that
@@ -21,11 +20,11 @@ function kmBetween(pages, plateId, trips) {
     .map((trip) => ({ trip, time: timeOf(trip.startAt) }))
     .sort((a, b) => a.time - b.time);
 
-  let endKm = lastEndKm(pages, inOrder[0].trip);
+  let endKm = tripBefore(pages, inOrder[0].trip)?.endKm ?? null;
   let sum = 0;
   for (const { trip } of inOrder) {
     if (counted.has(trip) && endKm !== null) sum += Math.max(0, trip.startKm - endKm);
-    endKm = isCompleted(trip) ? trip.endKm : null;
+    endKm = trip.endKm;
   }
   return sum;
 }
