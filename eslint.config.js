@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
 /** Each layer may import the ones after it, never the ones before. */
-const LAYERS = ['screens', 'components', 'hooks', 'store', 'pdf', 'rules'];
+const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'store', 'pdf', 'rules'];
 const SHIPPED = ['index.js', 'App.js', 'src/**/*.js'];
 
 const zones = [

@@ -41,6 +41,34 @@ export const textStyles = {
   figure: { fontSize: 28, fontWeight: '700', color: palette.ink, fontVariant: ['tabular-nums'] },
 };
 
+/** Text in a drawing does not inherit the system font. */
+export const drawingFont = 'sans-serif';
+
+export const cardStyle = {
+  padding: space.lg,
+  borderRadius: radius.card,
+  borderWidth: 1,
+  borderColor: palette.line,
+  backgroundColor: palette.card,
+};
+
+export const inputStyle = {
+  minHeight: size.control,
+  paddingHorizontal: space.md,
+  borderRadius: radius.control,
+  borderWidth: 1,
+  borderColor: palette.outline,
+  backgroundColor: palette.card,
+};
+
+/** Content runs the width of a phone, and is a centred column on anything wider. */
+export const columnStyle = {
+  width: '100%',
+  maxWidth: size.column,
+  alignSelf: 'center',
+  paddingHorizontal: space.lg,
+};
+
 /** Laid over react-native-paper's light theme. */
 export const paperLook = {
   roundness: 4,

@@ -1,0 +1,32 @@
+import ActionButton from './ActionButton';
+import ProgressNote from './ProgressNote';
+import SideBySide from './SideBySide';
+
+/** The three ways to add a file. `onAdd` gets 'camera', 'library' or 'files'. */
+export default function AddFileButtons({ progress, look, onAdd }) {
+  return (
+    <>
+      {progress !== null && <ProgressNote label="Adding" percent={progress} />}
+      <SideBySide>
+        <ActionButton
+          title="Library"
+          icon="images-outline"
+          look="outlined"
+          onPress={() => onAdd('library')}
+        />
+        <ActionButton
+          title="Files"
+          icon="folder-outline"
+          look="outlined"
+          onPress={() => onAdd('files')}
+        />
+      </SideBySide>
+      <ActionButton
+        title="Take photo"
+        icon="camera-outline"
+        look={look}
+        onPress={() => onAdd('camera')}
+      />
+    </>
+  );
+}

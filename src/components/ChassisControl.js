@@ -1,0 +1,100 @@
+import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { readChassisList } from '../rules/chassis';
+import { shortened } from '../rules/text';
+import { space } from '../theme';
+import ActionButton from './ActionButton';
+import ChassisList from './ChassisList';
+import Field from './Field';
+import FieldNote from './FieldNote';
+import TextBox from './TextBox';
+
+/** Takes one chassis number or a pasted list. What needs correcting stays in the box. */
+export default function ChassisControl({
+  ref,
+  field,
+  value,
+  error,
+  onChange,
+  onNext,
+  trip,
+  onCountChange,
+}) {
+  const input = useRef(null);
+  const [focused, setFocused] = useState(false);
+  const [{ problems = [], skipped = [] }, setOutcome] = useState({});
+  const { rows, pending } = value;
+  const listed = rows.map((row) => row.number);
+
+  function setRows(next, left = pending) {
+    onChange({ rows: next, pending: left });
+    onCountChange(rows.length, next.length);
+  }
+
+  function add(text) {
+    const outcome = readChassisList(text, listed);
+    setOutcome(outcome);
+    setRows(
+      [...rows, ...outcome.added.map((number) => ({ number, was: null }))],
+      outcome.problems.map((problem) => problem.text).join('\n'),
+    );
+  }
+
+  function type(text) {
+    const pasted = text.length > pending.length + 1;
+    if (pasted && readChassisList(text, listed).added.length) return add(text);
+    setOutcome({ skipped });
+    return onChange({ rows, pending: text });
+  }
+
+  return (
+    <>
+      <Field
+        ref={ref}
+        label={field.label}
+        error={[...new Set(problems.map((problem) => problem.error))].join('\n') || error}
+        focused={focused}
+        onFocus={() => input.current.focus()}
+        extras={
+          skipped.length > 0 && (
+            <FieldNote
+              warning={`Left out, as not chassis numbers: ${shortened(skipped.join(', '), 600)}`}
+            />
+          )
+        }
+      >
+        <TextBox
+          ref={input}
+          aria-label={field.label}
+          placeholder="Type one, or paste a list"
+          keyboard="code"
+          // A single-line input would strip the line breaks from a pasted list.
+          multiline
+          rows={Math.min(4, pending.split('\n').length)}
+          value={pending}
+          invalid={Boolean(error) || problems.length > 0}
+          returnKeyType="next"
+          submitBehavior="submit"
+          blurOnSubmit
+          onChangeText={type}
+          onFocusChange={setFocused}
+          onSubmitEditing={() => (pending ? add(pending) : onNext())}
+          after={
+            <ActionButton
+              title="Add"
+              label="Add to the list"
+              look="quiet"
+              style={styles.add}
+              onPress={() => (pending ? add(pending) : input.current.focus())}
+            />
+          }
+        />
+      </Field>
+      {rows.length > 0 && <ChassisList rows={rows} trip={trip} onChange={setRows} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  add: { marginRight: -space.sm },
+});
