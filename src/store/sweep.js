@@ -21,10 +21,10 @@ export const sweepStrayFiles =
     if (device.sweptOn && inRange(device.sweptOn, lately)) return;
 
     const present = [...(await files.list('files')), ...(await files.list('thumbs'))];
-    // A file on its way in has no record yet, and while it is copied not even its name.
-    if (storage.claimed.size) return;
     const named = new Set(namedPaths(await dispatch(storedState())));
     for (const path of present) {
+      // A file on its way in has no record yet, and while it is copied not even its name.
+      if (storage.claimed.size) return;
       if (!named.has(path.replace(/^thumbs\//, 'files/'))) await files.remove(path);
     }
     await dispatch(commit(deviceNoted({ sweptOn: today })));

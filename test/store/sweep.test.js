@@ -52,6 +52,18 @@ test('a file that is being copied in stays, under its temporary name too', async
   expect(services.handles.keptPaths()).toHaveLength(2);
 });
 
+test('a sweep that is under way stops once a file is added', async () => {
+  const { services } = await openPhone({ trips: [trip] });
+  await leave(services, 'files/first.jpg');
+  await leave(services, STRAY);
+  const store = await launchStore(services);
+  jest
+    .spyOn(services.files, 'remove')
+    .mockImplementationOnce(() => attachPhoto({ store, services }, trip.id));
+  await store.dispatch(tidyUp());
+  expect(services.handles.keptPaths()).toContain(STRAY);
+});
+
 test.each([
   ['waits on the next day', DAY, [STRAY]],
   ['runs again after a week', 8 * DAY, []],

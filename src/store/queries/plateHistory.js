@@ -13,7 +13,7 @@ export const tripsByPlate = perPage((page) => groupTrips(page, (trip) => trip.pl
 const tripsOf = (page, plateId) => tripsByPlate(page).get(plateId) ?? [];
 
 // Clocks around the world differ by at most 26 hours.
-const ZONE_DAYS = 2;
+export const ZONE_DAYS = 2;
 
 /**
  * The plate's trip that started most recently before this one, among those that `counts` admits.

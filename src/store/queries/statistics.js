@@ -1,9 +1,9 @@
 import { CATEGORIES } from '../../rules/categories';
-import { dayOf, timeOf } from '../../rules/moments';
+import { dayAt, timeOf } from '../../rules/moments';
 import { daysAfter } from '../../rules/periods';
 import { groupTrips, totalsOf } from '../../rules/totals';
 import { overviewOf, tripsEndedIn } from './overview';
-import { platesAmong, tripBefore, tripsByPlate } from './plateHistory';
+import { platesAmong, tripBefore, tripsByPlate, ZONE_DAYS } from './plateHistory';
 
 /**
  * The km that a truck ran before each of `trips`, since the logged trip before it. An odometer that
@@ -11,13 +11,13 @@ import { platesAmong, tripBefore, tripsByPlate } from './plateHistory';
  */
 function kmBetween(pages, plateId, trips) {
   const counted = new Set(trips);
-  const earliest = trips.reduce((at, trip) => (trip.startAt < at ? trip.startAt : at), '9');
-  const since = daysAfter(dayOf(earliest), -2);
+  const earliest = trips.reduce((time, trip) => Math.min(time, timeOf(trip.startAt)), Infinity);
+  const since = daysAfter(dayAt(earliest), -ZONE_DAYS);
   const inOrder = pages
     .filter((page) => overviewOf(page).last >= since)
     .flatMap((page) => tripsByPlate(page).get(plateId) ?? [])
-    .filter((trip) => trip.startAt >= since)
     .map((trip) => ({ trip, time: timeOf(trip.startAt) }))
+    .filter(({ time }) => time >= earliest)
     .sort((a, b) => a.time - b.time);
 
   let endKm = tripBefore(pages, inOrder[0].trip)?.endKm ?? null;

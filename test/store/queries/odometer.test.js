@@ -78,6 +78,12 @@ describe('statistics', () => {
     expect(betweenKm([on('03-01', 0, 100), on(day, 100, null), on('04-01', 900, 950)])).toBe(0);
   });
 
+  test('put trips in order by real time, whatever their clocks read', () => {
+    const first = makeTrip({ startAt: '2027-03-30T00:30:00+03:00', startKm: 0, endKm: 40 });
+    const second = makeTrip({ startAt: '2027-03-29T23:45:00+01:00', startKm: 40, endKm: 500 });
+    expect(betweenKm([first, second, on('04-01', 510, 600)])).toBe(10);
+  });
+
   test('count between trips what sorting every trip gives', () => {
     forAll([anyPages, anyRange], (pages, range) => {
       const counted = tripsEndedIn(pages, range);
