@@ -3,6 +3,7 @@ import { sharedFile } from '../../rules/snapshot';
 import { commit, saveFailure, storedState } from '../commit';
 import { namedPaths, removeFiles } from '../fileActions';
 import { putTrips } from '../pages';
+import { backupRequested } from '../slices/backup';
 import { logbookReplaced } from '../slices/shared';
 import { keepBytes } from './bytes';
 import { exclusively } from './exclusively';
@@ -78,7 +79,9 @@ export const mergeSnapshot = ({ records, read, progress, alongWith = () => [] })
     function mergeIfReady(state) {
       plan = planMerge(state, records);
       pending = plan.paths.filter((path) => wasOwn.get(path) !== plan.own.has(path));
-      return pending.length === 0 && [...plan.actions, ...alongWith(state)];
+      if (pending.length) return null;
+      // A file that is back changes no record, yet the backup may lack it.
+      return [...plan.actions, ...alongWith(state), ...(copied.size ? [backupRequested()] : [])];
     }
 
     async function putInPlace(path) {
