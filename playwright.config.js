@@ -19,6 +19,7 @@ module.exports = defineConfig({
   reporter: 'list',
   use: {
     baseURL,
+    actionTimeout: 20000,
     viewport: { width: 390, height: 844 },
     launchOptions: launchOptions(),
     screenshot: 'only-on-failure',
