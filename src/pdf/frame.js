@@ -11,6 +11,7 @@ const POLICY = "default-src 'none'; style-src 'unsafe-inline'; img-src data:";
 /** With room for a figure that takes a second line. */
 export const FIGURES_HEIGHT = PAGE.gap + 14 + TYPE.small.line + 2 * TYPE.lead.line;
 
+// A sheet is clipped because one unbreakable run of accents would shrink every page to fit it.
 const STYLES = markup`
   * { box-sizing: border-box; margin: 0; padding: 0; }
   html { -webkit-print-color-adjust: exact; print-color-adjust: exact; }
@@ -23,6 +24,8 @@ const STYLES = markup`
   table { width: 100%; table-layout: fixed; border-spacing: 0; }
   th, td { text-align: left; vertical-align: top; }
   tr, .whole { break-inside: avoid; }
+  h2, h3 { break-after: avoid; }
+  .sheet { overflow-x: clip; }
   .sheet + .sheet { break-before: page; }
   .small { ${fontOf(TYPE.small)} color: ${palette.muted}; }
   .lead { ${fontOf(TYPE.lead)} font-weight: 700; }

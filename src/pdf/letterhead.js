@@ -17,13 +17,18 @@ export const LETTERHEAD_STYLES = markup`
   .company + div { text-align: right; }`;
 
 /** A long name is set smaller, and never cut. */
-const typeFor = (text, width, choices) =>
-  choices.find((type) => linesOf(text, width, type) <= 2) ?? TYPE.body;
+const nameTypeFor = (text, width) => (linesOf(text, width, TYPE.lead) <= 2 ? TYPE.lead : TYPE.body);
 
-/** The top of page one, as { content, height }. `companyName` and `logo` may each be null. */
-export function letterhead({ companyName, logo, title, subtitle }) {
+const titleTypeFor = (text, width) =>
+  linesOf(text, width, TYPE.title) === 1 ? TYPE.title : nameTypeFor(text, width);
+
+/**
+ * The top of page one, as { content, height }. `companyName` and `logo` may each be null. `heading`
+ * is the `title` as markup, where that holds typed text.
+ */
+export function letterhead({ companyName, logo, title, heading = title, subtitle }) {
   const nameWidth = SIDE_WIDTH - (logo ? LOGO.width + PAGE.gap : 0);
-  const nameType = typeFor(companyName ?? '', SIDE_WIDTH, [TYPE.lead]);
+  const nameType = nameTypeFor(companyName ?? '', SIDE_WIDTH);
   const company =
     (companyName || logo) &&
     markup`<div class="company">
@@ -31,7 +36,7 @@ export function letterhead({ companyName, logo, title, subtitle }) {
       ${companyName && markup`<b style="${fontOf(nameType)}">${typed(companyName)}</b>`}
     </div>`;
   const titleWidth = company ? SIDE_WIDTH : PAGE.width;
-  const titleType = typeFor(title, titleWidth, [TYPE.title, TYPE.lead]);
+  const titleType = titleTypeFor(title, titleWidth);
   const tallest = Math.max(
     LOGO.height,
     heightOf([companyName], nameWidth, nameType),
@@ -42,7 +47,7 @@ export function letterhead({ companyName, logo, title, subtitle }) {
     content: markup`<header class="letterhead">
       ${company}
       <div>
-        <h1 style="${fontOf(titleType)}">${title}</h1>
+        <h1 style="${fontOf(titleType)}">${heading}</h1>
         <p style="${fontOf(TYPE.lead)}">${subtitle}</p>
       </div>
     </header>`,

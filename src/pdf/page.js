@@ -7,12 +7,18 @@ export const PAGE = { width: 650, height: 950, gap: 12 };
 /** Font sizes and line heights, for the styles and for measuring alike. */
 export const TYPE = {
   small: { size: 10, line: 13 },
-  body: { size: 11, line: 15 },
+  body: { size: 12, line: 15 },
   lead: { size: 14, line: 18 },
   title: { size: 22, line: 27 },
 };
 
 export const fontOf = ({ size, line }) => `font-size: ${size}px; line-height: ${line}px;`;
+
+/** Several blocks, each a { content, height }, as one. */
+export const stacked = (blocks) => ({
+  content: blocks.map((block) => block.content),
+  height: blocks.reduce((sum, block) => sum + block.height, 0),
+});
 
 /**
  * Deals blocks onto pages, since WebKit repeats no header by itself. `roomOn(index)` is a page's

@@ -8,11 +8,13 @@ import { cargoOf, referenceOf } from './trips';
 
 const BYTE_ORDER_MARK = '\ufeff';
 
-// How the names of months begin in English, and in the European languages that differ from it.
-const MONTH = `(?:${`jan feb mar apr may jun jul aug sep oct nov dec mär mrz mai okt dez ene abr ago dic
-  gen mag giu lug set ott fév avr déc mrt mei sty lut kwi maj cze lip sie wrz paź lis gru`
-  .split(/\s+/)
-  .join('|')})[a-z]*`;
+// The months in English, and their short forms in the larger European languages.
+const MONTHS =
+  `jan feb mar apr may jun jul aug sep sept oct nov dec january february march april june
+  july august september october november december mär mrz mai okt dez ene abr ago dic gen mag giu
+  lug set ott janv févr mars avr juin juil août déc mrt mei sty lut kwi maj cze lip sie wrz paź lis
+  gru`.split(/\s+/);
+const MONTH = `(?:${MONTHS.join('|')})`;
 
 /** Text that a spreadsheet would run, or read as a number, a date, a time or a truth value. */
 const MISREAD = [

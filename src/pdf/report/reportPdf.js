@@ -5,7 +5,7 @@ import { figures, FIGURES_HEIGHT, htmlOf, showMade } from '../frame';
 import { letterhead } from '../letterhead';
 import { joined, markup, typed } from '../markup';
 import { heightOf } from '../measure';
-import { cutPages, PAGE, TYPE } from '../page';
+import { cutPages, PAGE, stacked, TYPE } from '../page';
 import { headRow, reportColumns, ROW_STYLES, totalsRow, tripRow } from './rows';
 
 const FOOTER_HEIGHT = 22;
@@ -20,8 +20,15 @@ const STYLES = markup`
   .empty { padding: 60px 0; text-align: center; color: ${palette.muted}; }
   ${ROW_STYLES}`;
 
-function firstTop({ title, periodText, totals }, { companyName, unit }, logo) {
-  const head = letterhead({ companyName, logo, title, subtitle: periodText });
+/** The title ends in the names that the report is narrowed to, each running its own way. */
+function headingOf({ title, narrowedTo }) {
+  const opening = title.slice(0, title.length - narrowedTo.join(', ').length);
+  return [opening, joined(narrowedTo.map(typed), ', ')];
+}
+
+function firstTop(report, { companyName, unit }, logo) {
+  const { title, periodText: subtitle, totals } = report;
+  const head = letterhead({ companyName, logo, title, heading: headingOf(report), subtitle });
   return {
     height: head.height + FIGURES_HEIGHT,
     content: [
@@ -36,18 +43,14 @@ function firstTop({ title, periodText, totals }, { companyName, unit }, logo) {
   };
 }
 
-function laterTop({ title, periodText }, { companyName }) {
-  const parts = [companyName, title, periodText].filter(Boolean);
+function laterTop(report, { companyName }) {
+  const { title, periodText } = report;
+  const parts = [companyName && typed(companyName), headingOf(report), periodText];
   return {
-    height: heightOf([parts.join(' · ')], PAGE.width, TYPE.small),
-    content: markup`<header class="small">${joined(parts.map(typed), ' · ')}</header>`,
+    height: heightOf([[companyName, title, periodText].join(' · ')], PAGE.width, TYPE.small),
+    content: markup`<header class="small">${joined(parts, ' · ')}</header>`,
   };
 }
-
-const asOneRow = (rows) => ({
-  height: rows.reduce((sum, row) => sum + row.height, 0),
-  content: rows.map((row) => row.content),
-});
 
 /**
  * The report in two steps, so that the caller can pause in a long one: `rowOf(trip)` for each of
@@ -61,7 +64,7 @@ export function reportPdf({ report, settings, logo, includeReceipts, madeAt }) {
 
   function tablesOf(rows) {
     // The totals take the last trip with them, so they never stand alone on a page.
-    const ending = asOneRow([rows.at(-1), totalsRow(columns, report, includeReceipts)]);
+    const ending = stacked([rows.at(-1), totalsRow(columns, report, includeReceipts)]);
     const roomOn = (index) => ROOM - topOf(index).height - head.height;
     return cutPages([...rows.slice(0, -1), ending], roomOn).map(
       (page) => markup`<table>${head.content}${page.map((row) => row.content)}</table>`,

@@ -28,7 +28,10 @@ export const ROW_STYLES = markup`
 
 const showIfAny = (number) => (number ? showNumber(number) : NOTHING);
 
-/** A column stacks its entries. Each has a `label`, its text `of` a trip, and perhaps a `total`. */
+/**
+ * A column stacks its entries. Each has a `label` and its text `of` a trip, and perhaps a `total`
+ * and a `sign` to go before them.
+ */
 export function reportColumns(unit) {
   const fields = tripFields(unit);
   const field = (name) => ({ label: fields[name].label, of: (trip) => trip[name] });
@@ -37,13 +40,13 @@ export function reportColumns(unit) {
   const minor = (entry) => ({ ...entry, isMinor: true });
   return [
     text(
-      78,
+      76,
       { label: 'Ended', of: (trip) => showDay(dayOf(trip.endAt)), total: () => 'Total' },
       minor({ label: 'Reference', of: referenceOf, total: ({ trips }) => counted(trips, 'trip') }),
     ),
-    text(88, { label: 'Plate', of: (trip) => trip.plateText }, minor(field('waybillNo'))),
-    text(154, field('loadingPoint'), field('deliveryPoint')),
-    text(142, field('client'), minor({ label: 'Cargo', of: showCargo })),
+    text(84, { label: 'Plate', of: (trip) => trip.plateText }, minor(field('waybillNo'))),
+    text(138, field('loadingPoint'), { ...field('deliveryPoint'), sign: '→ ' }),
+    text(156, field('client'), minor({ label: 'Cargo', of: showCargo })),
     figure(52, {
       label: 'Vehicles',
       of: (trip) => showIfAny(vehiclesOf(trip)),
@@ -62,7 +65,7 @@ export function reportColumns(unit) {
         total: ({ deviation }) => showIfAny(deviation?.plannedKm),
       }),
     ),
-    figure(72, {
+    figure(80, {
       label: 'Deviation',
       of: (trip) => showDeviation(deviationOf(trip)),
       total: ({ deviation }) => showDeviation(deviation),
@@ -74,22 +77,23 @@ export function reportColumns(unit) {
 function cellOf({ width, entries, isFigure }, tag, textOf) {
   const cell = { lines: 0, moved: [] };
   const paragraphs = entries.map((entry) => {
+    const { label, isMinor, sign = '' } = entry;
     const text = textOf(entry);
     if (!text) return null;
-    const lines = linesOf(text, width - 2 * PADDING, TYPE.small);
+    const lines = linesOf(sign + text, width - 2 * PADDING, TYPE.small);
     const fits = lines <= MOST_LINES;
     cell.lines += fits ? lines : 1;
-    if (!fits) cell.moved.push({ label: entry.label, text });
-    return markup`<p class="${entry.isMinor && 'minor'}">${fits ? typed(text) : 'See below'}</p>`;
+    if (!fits) cell.moved.push({ label, text });
+    return markup`<p class="${isMinor && 'minor'}">${sign}${fits ? typed(text) : 'See below'}</p>`;
   });
   const content = markup`<${tag} class="${isFigure && 'figure'}">${paragraphs}</${tag}>`;
   return { ...cell, content };
 }
 
-function rowOf(columns, { group, tag = 'td', textOf, expenses }) {
+/** `remarks` are [{ label, text }] for lines across the page. One without a text is left out. */
+function rowOf(columns, { group, tag = 'td', textOf, remarks = [] }) {
   const cells = columns.map((column) => cellOf(column, tag, textOf));
-  const across = cells.flatMap((cell) => cell.moved);
-  if (expenses) across.push({ label: 'Expenses', text: expenses });
+  const across = [...cells.flatMap((cell) => cell.moved), ...remarks.filter(({ text }) => text)];
   const below =
     across.length > 0 &&
     markup`<tr><td colspan="${columns.length}" style="padding-top: 0">${across.map(
@@ -119,12 +123,19 @@ export const tripRow = (columns, trip, includeReceipts) =>
   rowOf(columns, {
     group: 'tbody',
     textOf: (entry) => entry.of(trip),
-    expenses: includeReceipts && showExpenses([trip]),
+    remarks: [{ label: 'Expenses', text: includeReceipts && showExpenses([trip]) }],
   });
 
-export const totalsRow = (columns, { trips, totals }, includeReceipts) =>
-  rowOf(columns, {
+export function totalsRow(columns, { trips, totals }, includeReceipts) {
+  // These trips are why the deviation is not the actual total less the planned one.
+  const unplanned = totals.deviation ? trips.filter((trip) => !deviationOf(trip)).length : 0;
+  const leftOut = unplanned > 0 && `${counted(unplanned, 'trip')} without a plan`;
+  return rowOf(columns, {
     group: 'tfoot',
     textOf: (entry) => entry.total?.(totals),
-    expenses: includeReceipts && (showExpenses(trips) ?? 'None'),
+    remarks: [
+      { label: 'Not in the deviation', text: leftOut },
+      { label: 'Expenses', text: includeReceipts && (showExpenses(trips) ?? 'None') },
+    ],
   });
+}

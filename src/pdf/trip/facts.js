@@ -1,3 +1,4 @@
+import { NOTHING } from '../../rules/distances';
 import { tripFields } from '../../rules/tripForm';
 import { cargoFacts, distanceFacts, paperworkFacts, STATUSES } from '../../rules/trips';
 import { palette } from '../../theme';
@@ -20,11 +21,12 @@ export const FACT_STYLES = markup`
   .route p { padding-left: 15px; }
   .facts, .facts ul { display: flex; flex-wrap: wrap; list-style: none; }
   .facts { row-gap: 5px; }
-  .facts > div, .facts li { width: ${100 / FACTS_PER_LINE}%; padding-right: ${PAGE.gap}px; }
+  .facts > div, .facts li { width: ${100 / FACTS_PER_LINE}%; }
+  .facts > div { padding-right: ${PAGE.gap}px; }
   .facts > .wide { width: 100%; padding: 0; order: 1; }
   .facts p, .facts li { font-weight: 700; }`;
 
-export function routeSummary(trip, unit) {
+export function routeSummary({ trip, isLoadingReceipt }, unit) {
   const fields = tripFields(unit);
   const stop = (style, place, time) => markup`<div class="${style}">
     <h3>${fields[place].label}</h3>
@@ -32,7 +34,10 @@ export function routeSummary(trip, unit) {
     ${trip[time] && markup`<p>${fields[time].label}: ${showZonedMoment(trip[time])}</p>`}
   </div>`;
   const stops = [stop('from', 'loadingPoint', 'startAt'), stop('to', 'deliveryPoint', 'endAt')];
-  return markup`<div class="route">${beside(stops)}</div>${figures(distanceFacts(trip, unit))}`;
+  const distances = distanceFacts(trip, unit).filter(
+    ({ value }) => !isLoadingReceipt || value !== NOTHING,
+  );
+  return markup`<div class="route">${beside(stops)}</div>${figures(distances)}`;
 }
 
 function fact({ label, value }) {

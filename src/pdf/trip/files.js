@@ -8,18 +8,17 @@ import { showZonedMoment } from '../frame';
 import { markup, typed } from '../markup';
 import { heightOf } from '../measure';
 import { PAGE, TYPE } from '../page';
-import { absent, beside } from './layout';
+import { absent, beside, section, wholeSection } from './layout';
 
-const PHOTO_GRID = { perRow: 2, tallest: 226 };
+const PHOTO_GRID = { perRow: 2, tallest: 240 };
 const GRIDS = { waybill: { perRow: 1, tallest: 820 }, receipt: { perRow: 2, tallest: 370 } };
 const MISSING_HEIGHT = 60;
 const SPACING = 4;
 
 export const FILE_STYLES = markup`
-  figure img { display: block; width: 100%; object-fit: contain; background: ${palette.wash}; }
+  figure img { display: block; width: 100%; object-fit: contain; object-position: left bottom; }
   figcaption { padding: ${SPACING}px 0 ${2 * SPACING}px; }
-  figcaption b { color: ${palette.ink}; }
-  .listed { padding-bottom: ${SPACING}px; }`;
+  figcaption b { color: ${palette.ink}; }`;
 
 const showAdded = (file) => `Added ${showZonedMoment(file.createdAt)} ${SOURCES[file.source]}`;
 
@@ -57,34 +56,30 @@ function photoRow(photos, pictures, { perRow, tallest }) {
   return { height: height + captionHeight + 3 * SPACING, content: beside(places) };
 }
 
-function photoBlocks(kind, { photos }, pictures) {
-  const grid = GRIDS[kind] ?? PHOTO_GRID;
-  const own = photos.filter((photo) => photo.kind === kind);
-  return Array.from({ length: Math.ceil(own.length / grid.perRow) }, (_, row) => ({
-    ...photoRow(own.slice(row * grid.perRow, (row + 1) * grid.perRow), pictures, grid),
-    title: GROUPS[kind].title,
-  }));
+/** The photos by group, as rows of { title, content, height }. */
+export const photoBlocks = ({ photos }, pictures) =>
+  Object.entries(GROUPS).flatMap(([kind, { title }]) => {
+    const grid = GRIDS[kind] ?? PHOTO_GRID;
+    const own = photos.filter((photo) => photo.kind === kind);
+    return Array.from({ length: Math.ceil(own.length / grid.perRow) }, (_, row) => ({
+      ...photoRow(own.slice(row * grid.perRow, (row + 1) * grid.perRow), pictures, grid),
+      title,
+    }));
+  });
+
+export function documentSummary({ documents }, missing) {
+  function listed(file) {
+    const details = [withAmount(GROUPS[file.kind].label, file), showAdded(file)];
+    if (missing.has(file.localPath)) details.push('File missing');
+    return markup`<p class="whole">
+      <b>${typed(file.name ?? 'Unnamed document')}</b>
+      <span class="small">· ${details.join(' · ')}</span>
+    </p>`;
+  }
+  return documents.length > 0 && section('Other documents', documents.map(listed));
 }
 
-const listed = (title, name, details) => ({
-  title,
-  height:
-    heightOf([name], PAGE.width, TYPE.body) + heightOf([details], PAGE.width, TYPE.small) + SPACING,
-  content: markup`<div class="listed"><p><b>${typed(name)}</b></p><p class="small">${details}</p></div>`,
-});
-
-function documentBlock(file, missing) {
-  const details = [withAmount(GROUPS[file.kind].label, file), showAdded(file)];
-  if (missing.has(file.localPath)) details.push('File missing');
-  return listed('Other documents', file.name ?? 'Unnamed document', details.join(' · '));
-}
-
-/** The photos by group, the other documents and the expenses, as [{ title, content, height }]. */
-export function fileBlocks(evidence, { pictures, missingDocuments }) {
-  const expenses = evidence.includeReceipts && showExpenses([evidence.trip]);
-  return [
-    ...Object.keys(GROUPS).flatMap((kind) => photoBlocks(kind, evidence, pictures)),
-    ...evidence.documents.map((file) => documentBlock(file, missingDocuments)),
-    ...(expenses ? [listed('Expenses', expenses, 'The total of the receipts, by currency')] : []),
-  ];
+export function expenseSummary({ trip, includeReceipts }) {
+  const expenses = includeReceipts && showExpenses([trip]);
+  return expenses && wholeSection('Expenses', markup`<p><b>${expenses}</b></p>`);
 }

@@ -11,7 +11,7 @@ import { markLine } from './marks';
 
 export const FINDING_STYLES = markup`
   .damage { display: flex; }
-  .damage > b { flex: none; width: 150px; padding-top: 2px; }
+  .damage > b { flex: none; width: 160px; padding-top: 2px; }
   .damage > div { display: flex; flex-wrap: wrap; column-gap: ${PAGE.gap}px; }`;
 
 function endCard(trip, end, details) {

@@ -65,7 +65,7 @@ export const changeSummary = ({ changes }) =>
   wholeSection(
     'Changed after signing',
     markup`<div class="notice"><table class="changes">
-      <thead><tr><th>What</th><th>As signed</th><th>Now</th><th>Signed by</th></tr></thead>
+      <thead><tr><th>What</th><th>As signed</th><th>Now</th><th>After the signature of</th></tr></thead>
       <tbody>${changes.map(changeRow)}</tbody>
     </table></div>`,
   );

@@ -1,11 +1,13 @@
+import { CATEGORIES } from '../../rules/categories';
+import { counted } from '../../rules/text';
 import { referenceOf } from '../../rules/trips';
 import { palette } from '../../theme';
 import { htmlOf, showMade } from '../frame';
 import { letterhead } from '../letterhead';
-import { markup, typed } from '../markup';
+import { joined, markup, typed } from '../markup';
 import { cutPages, PAGE } from '../page';
 import { cargoSummary, FACT_STYLES, notesSummary, routeSummary } from './facts';
-import { FILE_STYLES, fileBlocks } from './files';
+import { documentSummary, expenseSummary, FILE_STYLES, photoBlocks } from './files';
 import { FINDING_STYLES, findingsSummary } from './findings';
 import { HEADING_HEIGHT, LAYOUT_STYLES, section } from './layout';
 import { MARK_STYLES } from './marks';
@@ -20,6 +22,7 @@ const STYLES = markup`
     height: ${RUNNING_HEAD_HEIGHT}px; border-bottom: 1px solid ${palette.green};
   }
   .running p { overflow: hidden; text-overflow: ellipsis; }
+  .roomy h2, .roomy footer { margin-top: ${PAGE.gap}px; padding-top: ${PAGE.gap}px; }
   footer { margin-top: ${PAGE.gap}px; break-before: avoid; }
   ${[LAYOUT_STYLES, FACT_STYLES, FINDING_STYLES, SIGNATURE_STYLES]}
   ${[MARK_STYLES, VEHICLE_STYLES, FILE_STYLES]}`;
@@ -43,27 +46,29 @@ function laterSheets(blocks, head) {
  * signature and photo, to { src, width, height } or null. `missingDocuments` is a set of paths.
  */
 export function tripPdf({ evidence, settings, pictures, missingDocuments, madeAt }) {
-  const { trip } = evidence;
+  const { trip, photos } = evidence;
   const { companyName, logoPath, unit } = settings;
   const title = evidence.isLoadingReceipt ? 'Loading receipt' : 'Trip record';
   const reference = referenceOf(trip);
   const name = `${title} ${reference}`;
   const logo = pictures.get(logoPath);
+  const enclosed = photos.length > 0 && counted(photos.length, 'photo follows', 'photos follow');
+  // Only a list of vehicles needs the whole of page one.
+  const isRoomy = !CATEGORIES[trip.category].perVehicle;
 
-  const summary = markup`<section class="sheet">
+  const summary = markup`<section class="sheet"><div class="${isRoomy && 'roomy'}">
     ${letterhead({ companyName, logo, title, subtitle: `Reference ${reference}` }).content}
-    ${routeSummary(trip, unit)}
+    ${routeSummary(evidence, unit)}
     ${cargoSummary(trip)}
     ${findingsSummary(evidence)}
     ${signatureSummary(evidence, pictures)}
     ${changeSummary(evidence)}
     ${notesSummary(trip)}
-    <footer class="small">${name} · ${showMade(madeAt)}</footer>
-  </section>`;
-  const blocks = [
-    ...vehicleBlocks(evidence),
-    ...fileBlocks(evidence, { pictures, missingDocuments }),
-  ];
+    ${documentSummary(evidence, missingDocuments)}
+    ${expenseSummary(evidence)}
+    <footer class="small">${joined([name, enclosed, showMade(madeAt)], ' · ')}</footer>
+  </div></section>`;
+  const blocks = [...vehicleBlocks(evidence), ...photoBlocks(evidence, pictures)];
   const head = markup`<header class="running small"><p>${typed(companyName)}</p><b>${name}</b></header>`;
   return htmlOf({ title: name, styles: STYLES, body: [summary, laterSheets(blocks, head)] });
 }

@@ -1,19 +1,21 @@
 import { CATEGORIES } from '../../rules/categories';
 import { marksShownAt, NOT_INSPECTED } from '../../rules/condition';
 import { ENDS, hasCondition, hasMarks } from '../../rules/handover';
-import { OUTLINE } from '../../rules/vehicleOutline';
+import { OUTLINE, placeMarks } from '../../rules/vehicleOutline';
 import { palette } from '../../theme';
 import { showZonedMoment } from '../frame';
 import { markup } from '../markup';
 import { heightOf } from '../measure';
-import { PAGE, TYPE } from '../page';
+import { cutPages, PAGE, stacked, TYPE } from '../page';
 import { absent } from './layout';
 import { badged, markLine, markLineHeight, outline } from './marks';
 
 // Each vehicle is a row: its chassis number and marks, then a column for each end.
 
+const TITLE = 'Condition of each vehicle';
 const END_WIDTH = 190;
 const DRAWING_HEIGHT = 220;
+const TALLEST_LIST = 600;
 const PADDING = 6;
 const LEGEND_HEIGHT = 26;
 
@@ -25,47 +27,60 @@ export const VEHICLE_STYLES = markup`
     width: ${(DRAWING_HEIGHT * OUTLINE.width) / OUTLINE.height}px; margin-top: ${PADDING}px;
   }
   .outline { display: block; height: ${DRAWING_HEIGHT}px; }
-  .vehicle .lead + .mark { margin-top: ${PADDING}px; }`;
+  .vehicle b + .mark { margin-top: ${PADDING}px; }`;
 
 function legend({ isLoadingReceipt }) {
   const keys = [
     badged({ isNew: false }, 'Damage found at the first inspection'),
     !isLoadingReceipt && badged({ isNew: true }, 'Found at delivery and not at loading'),
   ];
-  return { height: LEGEND_HEIGHT, content: markup`<div class="legend">${keys}</div>` };
+  return {
+    title: TITLE,
+    height: LEGEND_HEIGHT,
+    content: markup`<div class="legend">${keys}</div>`,
+  };
 }
 
-function vehicleBlock(entry, { trip, ends, photos }) {
-  const marks = marksShownAt(entry, 'delivery');
-  const isDrawn = hasMarks(trip, entry.subject);
-  const verdictAt = (end) => `${ENDS[end].label}: ${entry[end].verdict}`;
-  function endCell(end) {
-    const { inspected, at, verdict } = entry[end];
-    const drawing = () =>
-      inspected ? outline(marksShownAt(entry, end)) : absent(NOT_INSPECTED, DRAWING_HEIGHT);
-    return markup`<td>
-      <p>${ENDS[end].label}: <b>${verdict}</b></p>
-      ${at && markup`<p class="small">${showZonedMoment(at)}</p>`}
-      ${isDrawn && drawing()}
-    </td>`;
-  }
-
-  const listWidth = PAGE.width - ends.length * END_WIDTH;
-  const listHeight = marks.reduce(
-    (sum, mark) => sum + markLineHeight(mark, photos, listWidth),
-    TYPE.lead.line + PADDING,
-  );
-  const belowVerdict = TYPE.small.line + (isDrawn ? PADDING + DRAWING_HEIGHT : 0);
-  const endHeights = ends.map(
-    (end) => heightOf([verdictAt(end)], END_WIDTH - PAGE.gap, TYPE.body) + belowVerdict,
-  );
+function endCell(entry, end, isDrawn) {
+  const { inspected, at, verdict } = entry[end];
+  const { label } = ENDS[end];
+  const drawing =
+    isDrawn &&
+    (inspected ? outline(marksShownAt(entry, end)) : absent(NOT_INSPECTED, DRAWING_HEIGHT));
   return {
-    height: Math.max(listHeight, ...endHeights) + 2 * PADDING + 1,
+    height:
+      heightOf([`${label}: ${verdict}`], END_WIDTH - PAGE.gap, TYPE.body) +
+      TYPE.small.line +
+      (isDrawn ? PADDING + DRAWING_HEIGHT : 0),
+    content: markup`<td>
+      <p>${label}: <b>${verdict}</b></p>
+      ${at && markup`<p class="small">${showZonedMoment(at)}</p>`}
+      ${drawing}
+    </td>`,
+  };
+}
+
+/** A vehicle's row, and after it the marks that would make the row too tall for a page. */
+function blocksOf(entry, { ends, photos }) {
+  const marks = marksShownAt(entry, 'delivery');
+  const cells = ends.map((end) => endCell(entry, end, placeMarks(marks).length > 0));
+  const linesIn = (width) =>
+    marks.map((mark) => ({
+      content: markLine(mark, photos),
+      height: markLineHeight(mark, photos, width),
+    }));
+  const [list = []] = cutPages(linesIn(PAGE.width - ends.length * END_WIDTH), () => TALLEST_LIST);
+  const listHeight = TYPE.body.line + PADDING + stacked(list).height;
+  const row = {
+    title: TITLE,
+    height: Math.max(listHeight, ...cells.map((cell) => cell.height)) + 2 * PADDING + 1,
     content: markup`<table class="vehicle"><tr>
-      <td><p class="lead">${entry.label}</p>${marks.map((mark) => markLine(mark, photos))}</td>
-      ${ends.map(endCell)}
+      <td><b>${entry.label}</b>${stacked(list).content}</td>
+      ${cells.map((cell) => cell.content)}
     </tr></table>`,
   };
+  const further = linesIn(PAGE.width).slice(list.length);
+  return [row, ...further.map((line) => ({ ...line, title: `Further marks on ${entry.label}` }))];
 }
 
 /** The record of each vehicle, as [{ title, content, height }]. */
@@ -75,6 +90,6 @@ export function vehicleBlocks(evidence) {
   const isMarked = condition.some((entry) => hasMarks(trip, entry.subject));
   return [
     ...(isMarked ? [legend(evidence)] : []),
-    ...condition.map((entry) => vehicleBlock(entry, evidence)),
-  ].map((block) => ({ ...block, title: 'Condition of each vehicle' }));
+    ...condition.flatMap((entry) => blocksOf(entry, evidence)),
+  ];
 }
