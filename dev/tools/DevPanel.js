@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { refreshEntitlement } from '../../src/store/entitlementActions';
 import { selectTier } from '../../src/store/selectors';
 import { FAULTS, FAULTY_SERVICES } from '../standIns/faults';
+import { afterLaunch } from './afterLaunch';
 import SampleLoader from './SampleLoader';
 import ToolButton from './ToolButton';
 import ToolChoice from './ToolChoice';
@@ -15,7 +16,7 @@ export default function DevPanel({ devSettings, billing, files, onClose }) {
 
   async function changeAccount(change) {
     await change();
-    await dispatch(refreshEntitlement());
+    await dispatch(afterLaunch(refreshEntitlement()));
   }
 
   return (

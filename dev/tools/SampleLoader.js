@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { selectPlates, selectTripCount } from '../../src/store/selectors';
 import { palette, textStyles } from '../../src/theme';
 import { loadSample } from '../sample/loadSample';
+import { afterLaunch } from './afterLaunch';
 import ToolButton from './ToolButton';
 import ToolRow from './ToolRow';
 
@@ -20,7 +21,7 @@ export default function SampleLoader({ files, onLoaded }) {
   async function load(count) {
     setStep({ loading: count });
     try {
-      await dispatch(loadSample(count, files));
+      await dispatch(afterLaunch(loadSample(count, files)));
       onLoaded();
     } catch (failure) {
       setStep({ error: failure.message });
