@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { readChassisList } from '../rules/chassis';
+import { chassisWarning, parseChassis, readChassisList } from '../rules/chassis';
 import { shortened } from '../rules/text';
 import { space } from '../theme';
 import ActionButton from './ActionButton';
@@ -22,28 +22,27 @@ export default function ChassisControl({
 }) {
   const input = useRef(null);
   const [focused, setFocused] = useState(false);
-  const [{ problems = [], skipped = [] }, setOutcome] = useState({});
-  const { rows, pending } = value;
+  const [skipped, setSkipped] = useState([]);
+  const { rows, pending, refusal } = value;
   const listed = rows.map((row) => row.number);
 
-  function setRows(next, left = pending) {
-    onChange({ rows: next, pending: left });
+  function setRows(next, left = value) {
+    onChange({ ...left, rows: next });
     onCountChange(rows.length, next.length);
   }
 
   function add(text) {
-    const outcome = readChassisList(text, listed);
-    setOutcome(outcome);
-    setRows(
-      [...rows, ...outcome.added.map((number) => ({ number, was: null }))],
-      outcome.problems.map((problem) => problem.text).join('\n'),
-    );
+    const { added, problems, skipped: words } = readChassisList(text, listed);
+    setSkipped(words);
+    setRows([...rows, ...added.map((number) => ({ number, was: null }))], {
+      pending: problems.map((problem) => problem.text).join('\n'),
+      refusal: [...new Set(problems.map((problem) => problem.error))].join('\n'),
+    });
   }
 
   function type(text) {
     const pasted = text.length > pending.length + 1;
     if (pasted && readChassisList(text, listed).added.length) return add(text);
-    setOutcome({ skipped });
     return onChange({ rows, pending: text });
   }
 
@@ -52,7 +51,8 @@ export default function ChassisControl({
       <Field
         ref={ref}
         label={field.label}
-        error={[...new Set(problems.map((problem) => problem.error))].join('\n') || error}
+        error={refusal || error}
+        warning={chassisWarning(parseChassis(pending).value ?? '')}
         focused={focused}
         onFocus={() => input.current.focus()}
         extras={
@@ -72,7 +72,7 @@ export default function ChassisControl({
           multiline
           rows={Math.min(4, pending.split('\n').length)}
           value={pending}
-          invalid={Boolean(error) || problems.length > 0}
+          invalid={Boolean(refusal || error)}
           returnKeyType="next"
           submitBehavior="submit"
           blurOnSubmit

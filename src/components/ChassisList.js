@@ -57,7 +57,7 @@ export default function ChassisList({ rows, trip, onChange }) {
                 <Words look="strong" style={styles.text}>
                   {row.number}
                 </Words>
-                <Glyph name="pencil-outline" size={16} />
+                <Glyph name="create-outline" size={16} />
               </Tappable>
               <GlyphButton
                 icon="close"

@@ -22,7 +22,7 @@ export default function EmptyNote({ icon, tone = 'good', title, message, childre
 }
 
 const styles = StyleSheet.create({
-  note: { gap: space.sm, paddingVertical: space.xl, paddingHorizontal: space.sm },
+  note: { gap: space.sm, paddingVertical: space.xl },
   disc: {
     width: 64,
     height: 64,

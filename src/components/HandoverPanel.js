@@ -57,7 +57,7 @@ export default function HandoverPanel({ trip, end }) {
           onPress={() => navigation.navigate('Condition', place)}
         />
         <MenuRow
-          icon="create-outline"
+          icon="pencil"
           title={SIGNING[end]}
           value={signature ? 'Replace' : undefined}
           onPress={sign}

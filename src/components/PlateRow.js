@@ -31,7 +31,7 @@ export default function PlateRow({
         />
         <GlyphButton
           label={`Edit ${plate}`}
-          icon="pencil-outline"
+          icon="create-outline"
           color={palette.muted}
           onPress={onEdit}
         />

@@ -15,7 +15,7 @@ import Words from './Words';
 
 const BENEFITS = [
   ['infinite-outline', 'Unlimited trips and plates'],
-  ['create-outline', 'Signatures at loading and delivery'],
+  ['pencil', 'Signatures at loading and delivery'],
   ['document-text-outline', 'Branded trip PDFs and reports'],
   ['images-outline', 'The full photo and document archive'],
   ['stats-chart-outline', 'Charts and detailed statistics'],

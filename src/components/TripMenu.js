@@ -37,7 +37,7 @@ export default function TripMenu({ trip, onShare }) {
   return (
     <MenuPanel>
       <MenuRow
-        icon="pencil-outline"
+        icon="create-outline"
         title="Edit"
         onPress={() => navigation.navigate('TripForm', { tripId: trip.id })}
       />

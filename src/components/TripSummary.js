@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { deviationOf, isOverPlan } from '../rules/distances';
+import { deviationOf, isOverPlan, NOTHING } from '../rules/distances';
 import { showDuration, showMoment, timeOf } from '../rules/moments';
 import { distanceFacts, referenceOf } from '../rules/trips';
 import { selectUnit } from '../store/selectors';
@@ -18,9 +18,9 @@ export default function TripSummary({ trip }) {
   const arrival =
     endAt && `${showMoment(endAt)} · ${showDuration(timeOf(endAt) - timeOf(startAt))}`;
   const tone = isOverPlan(deviationOf(trip)) ? 'warning' : undefined;
-  const distances = distanceFacts(trip, unit).map((fact) =>
-    fact.label === 'Deviation' ? { ...fact, tone } : fact,
-  );
+  const distances = distanceFacts(trip, unit)
+    .filter((fact) => endAt || fact.value !== NOTHING)
+    .map((fact) => (fact.label === 'Deviation' ? { ...fact, tone } : fact));
   return (
     <Panel>
       <Cluster apart>

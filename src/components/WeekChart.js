@@ -19,8 +19,9 @@ const weekText = (week) => `${showRange(week)}${week.partial ? ' (partial week)'
 
 function layOut(width, weeks, values) {
   const ticks = ticksFor(values);
-  const left = space.sm + DIGIT_WIDTH * Math.max(...ticks.map((tick) => showNumber(tick).length));
-  const slot = (width - left) / weeks.length;
+  const left =
+    space.sm + DIGIT_WIDTH * Math.max(3, ...ticks.map((tick) => showNumber(tick).length));
+  const slot = (width - left - space.xs) / weeks.length;
   const span = ticks.at(-1) - ticks[0];
   return {
     ticks,

@@ -132,12 +132,14 @@ export const momentField = (description) =>
 /**
  * In a form this is { rows: [{ number, was }], pending }. `was` is the number under which a row is
  * saved, so that a corrected number keeps its marks. `pending` is typed but not yet in the list.
+ * What a pasted list left there comes with its `refusal`, which holds until the text is touched.
  */
 export const chassisField = (description) =>
   field({
     input: 'chassis',
     required: true,
-    read({ rows, pending }) {
+    read({ rows, pending, refusal }) {
+      if (refusal) return { error: refusal };
       const listed = readChassisList(rows.map((row) => row.number).join('\n'));
       const typed = readChassisList(pending, listed.added);
       const [problem] = [...listed.problems, ...typed.problems];

@@ -15,6 +15,11 @@ import { ENDS } from '../rules/handover';
 import { showCargo } from '../rules/trips';
 import { addMark, deleteMark, recordNoDamage } from '../store/handoverActions';
 
+function whichOnes(count, total) {
+  if (count === total) return count === 2 ? 'both' : `all ${count}`;
+  return `the other ${count === 1 ? 'one' : count}`;
+}
+
 export default function ConditionScreen({ navigation, route }) {
   const { tripId, end } = route.params;
   const dispatch = useDispatch();
@@ -55,7 +60,7 @@ export default function ConditionScreen({ navigation, route }) {
   const footer =
     entries.length > 1 && rest.length > 0 ? (
       <ActionButton
-        title={`${verdict} on ${rest.length === entries.length ? 'all' : 'the other'} ${rest.length}`}
+        title={`${verdict} on ${whichOnes(rest.length, entries.length)}`}
         icon="checkmark-done"
         onPress={clearRest}
       />

@@ -46,7 +46,7 @@ export default function PlatesScreen() {
         </MenuPanel>
       ) : (
         <EmptyNote
-          icon="bus-outline"
+          icon="car-outline"
           title="No plates yet"
           message="Add your truck once, and every trip starts with its plate and category."
         />

@@ -25,7 +25,7 @@ export default function SettingsScreen({ navigation }) {
       <CompanyPanel />
       <MenuPanel title="Fleet">
         <MenuRow
-          icon="bus-outline"
+          icon="car-outline"
           title="Plates"
           value={String(plates.length)}
           onPress={() => navigation.navigate('Plates')}
