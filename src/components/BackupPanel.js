@@ -18,6 +18,9 @@ const STATUS_TEXTS = {
   restoreFirst: 'Waiting for a restore',
 };
 
+const getStatusText = (status, lastBackupAt) =>
+  status === 'upToDate' && !lastBackupAt ? 'Nothing to back up' : STATUS_TEXTS[status];
+
 const PHONE_BACKUP = Platform.select({
   ios: "With iCloud Backup on, the iPhone's own backup also holds your records and files.",
   android:
@@ -37,7 +40,10 @@ export default function BackupPanel({ transfers }) {
 
   const cloud = backupStore
     ? [
-        { label: 'Cloud backup', value: isPro ? STATUS_TEXTS[status] : 'Part of Pro' },
+        {
+          label: 'Cloud backup',
+          value: isPro ? getStatusText(status, lastBackupAt) : 'Part of Pro',
+        },
         { label: 'Last backup', value: when(lastBackupAt) },
       ]
     : [{ label: 'Cloud backup', value: 'Not available in this version' }];

@@ -9,7 +9,7 @@ export default function LiveDistance({ form, field, trip }) {
   const { value } = field.parse(useWatch({ control: form.control, name: field.name }));
   const closed = { ...trip, endKm: value >= trip.startKm ? value : null };
   return (
-    <SideBySide>
+    <SideBySide uneven>
       <FigureTile label="Actual" value={showDistance(actualKm(closed), field.unit)} />
       <DeviationTile deviation={deviationOf(closed)} />
     </SideBySide>

@@ -4,31 +4,33 @@ import FieldNote from './FieldNote';
 import MomentField from './MomentField';
 import SideBySide from './SideBySide';
 
-/** From and To. A range that can't be is held here with its message, and changes nothing. */
+/** From and To inputs. An invalid range stays in local state and is not passed to `onChange`. */
 export default function RangeFields({ range, onChange }) {
-  const [refused, setRefused] = useState(null);
-  const shown = refused ?? range;
+  const [pendingRange, setPendingRange] = useState(null);
+  const shown = pendingRange ?? range;
 
-  function change(days) {
+  async function changeRange(days) {
     const next = { ...shown, ...days };
-    setRefused(rangeError(next) ? next : null);
-    if (!rangeError(next)) onChange(next);
+    setPendingRange(next);
+    if (rangeError(next)) return;
+    await onChange(next);
+    setPendingRange((latest) => (latest === next ? null : latest));
   }
 
   return (
     <>
-      <SideBySide>
+      <SideBySide uneven>
         <MomentField
           dayOnly
           field={{ label: 'From' }}
           value={shown.from}
-          onChange={(from) => change({ from })}
+          onChange={(from) => changeRange({ from })}
         />
         <MomentField
           dayOnly
           field={{ label: 'To' }}
           value={shown.to}
-          onChange={(to) => change({ to })}
+          onChange={(to) => changeRange({ to })}
         />
       </SideBySide>
       <FieldNote error={rangeError(shown)} />

@@ -2,18 +2,22 @@ import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme';
 
-/** Gives each child half a line, or a whole one when its text needs the room. */
-export default function SideBySide({ children, gap = space.sm }) {
-  const share = [styles.share, { paddingHorizontal: gap / 2 }];
+/**
+ * Lays `children` out in two equal columns. A child wider than its column wraps to a full row.
+ * With `uneven`, the columns are sized by their content before they wrap.
+ */
+export default function SideBySide({ children, gap = space.sm, uneven = false }) {
+  const cellStyle = [styles.cell, !uneven && styles.halfWidth, { paddingHorizontal: gap / 2 }];
   return (
-    <View style={[styles.line, { rowGap: gap, marginHorizontal: -gap / 2 }]}>
-      {Children.map(children, (child) => child && <View style={share}>{child}</View>)}
+    <View style={[styles.row, { rowGap: gap, marginHorizontal: -gap / 2 }]}>
+      {Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap' },
-  // Just under half, so that rounding never wraps a pair and a slightly longer text still fits.
-  share: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { flexGrow: 1, maxWidth: '100%' },
+  // Below 50%, so that pixel rounding cannot wrap a pair.
+  halfWidth: { minWidth: '49.5%' },
 });

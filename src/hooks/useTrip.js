@@ -1,22 +1,19 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
-import { storedState } from '../store/commit';
+import { useSelector } from 'react-redux';
 import { selectTrip } from '../store/selectors';
 
-/** The trip that a screen is about. Once its deletion is on disk, the screen is left. */
+/** Returns the trip with `id`, and navigates back when that trip is deleted. */
 export function useTrip(id) {
   const navigation = useNavigation();
-  const dispatch = useDispatch();
   const focused = useIsFocused();
   const trip = useSelector((state) => selectTrip(state, id));
   const [lastSeen, setLastSeen] = useState(trip);
   if (trip && trip !== lastSeen) setLastSeen(trip);
 
   useEffect(() => {
-    if (trip || !focused) return;
-    dispatch(storedState()).then((state) => selectTrip(state, id) || navigation.goBack());
-  }, [trip, focused, id, dispatch, navigation]);
+    if (!trip && focused) navigation.goBack();
+  }, [trip, focused, navigation]);
 
   return trip ?? lastSeen;
 }

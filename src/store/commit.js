@@ -25,7 +25,7 @@ export const commit =
         for (const action of [actions].flat()) dispatch(action);
         await storage.flush();
       } catch (cause) {
-        dispatch(writeFailed(await storage.engine.getItem()));
+        dispatch(writeFailed(storage.engine.getCommittedSlices()));
         await storage.flush();
         throw saveFailure(cause);
       }

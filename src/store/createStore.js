@@ -1,4 +1,4 @@
-import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import { combineReducers, configureStore, lruMemoize } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import { createQueue } from '../rules/queue';
 import { createEngine } from './engine';
@@ -11,7 +11,7 @@ import lock from './slices/lock';
 import plates from './slices/plates';
 import session from './slices/session';
 import settings from './slices/settings';
-import { writeFailed } from './slices/shared';
+import { writeFailed, writeFinished } from './slices/shared';
 import transfer from './slices/transfer';
 import pages from './slices/trips';
 
@@ -23,8 +23,9 @@ const reducer = (state, action) =>
   writeFailed.match(action) ? { ...state, ...action.payload } : slices(state, action);
 
 /**
- * Thunks get the services as their extra argument, and with them `storage` and `until`.
- * The store is empty until `launch` has been dispatched.
+ * Thunks receive `services`, `storage` and `until` as their extra argument.
+ * The store is empty until `launch` has been dispatched. The returned `getState` gives the
+ * committed state, so the UI never renders a pending write. Thunks' `getState` includes it.
  */
 export function createStore(services) {
   const table = createRecordsTable(services.records.open);
@@ -57,6 +58,7 @@ export function createStore(services) {
     async flush() {
       await persistor.flush();
       await engine.outcome();
+      store.dispatch(writeFinished());
     },
   };
 
@@ -82,5 +84,6 @@ export function createStore(services) {
     devTools: false,
   });
   const persistor = persistStore(store, { manualPersist: true });
-  return store;
+  const mergeState = lruMemoize((state, committedSlices) => ({ ...state, ...committedSlices }));
+  return { ...store, getState: () => mergeState(store.getState(), engine.getCommittedSlices()) };
 }

@@ -79,6 +79,7 @@ export function createEngine(table, blank) {
         return { damaged: damagedKeys.length, isNew };
       }),
 
+    getCommittedSlices: () => stored,
     getItem: async () => stored,
 
     /** Never rejects, since redux-persist would swallow that. `outcome` has the result. */

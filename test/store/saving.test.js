@@ -109,3 +109,18 @@ test('a custom range survives a restart, and a reversed one changes nothing', as
     rangeTo: '2027-04-04',
   });
 });
+
+test('subscribers see a change only after its transaction has committed', async () => {
+  const { services } = await openPhone();
+  const events = [];
+  const recordTripCount = (event) => events.push(`${event}: ${tripsIn(store).length}`);
+  const store = await launchStore(
+    interceptCalls(services, (name, run) => {
+      if (name === 'COMMIT') recordTripCount('commit');
+      return run();
+    }),
+  );
+  store.subscribe(() => recordTripCount('notify'));
+  await startTrip(store);
+  expect(events.slice(-3)).toEqual(['notify: 0', 'commit: 0', 'notify: 1']);
+});
