@@ -83,24 +83,30 @@ function settingsToFill(ours, theirs, hasTrips) {
 }
 
 /**
- * What merging two logbooks of { trips, plates, settings } does to ours: the `trips` to put, all
- * the `plates`, the `settings` to fill, and the `counts` of each.
+ * Merges their { plates, settings } into our { tripsById, plates, settings }. Their trips are passed
+ * to `addTrip` one at a time, so that the caller can yield in between. `getResult` returns the new
+ * and updated `trips`, all the `plates`, the `settings` to fill, and the `counts` of each.
  */
-export function mergeLogbooks(ours, theirs) {
+export function createMerger(ours, theirs) {
   const { plates, idHere } = mergePlates(ours.plates, theirs.plates);
-  const settings = settingsToFill(ours.settings, theirs.settings, ours.trips.length > 0);
-  const known = new Map(ours.trips.map((trip) => [trip.id, trip]));
-  const trips = theirs.trips
-    .map((trip) => ({ ...trip, plateId: idHere.get(trip.plateId) ?? trip.plateId }))
-    .map((trip) => (known.has(trip.id) ? mergeTrip(known.get(trip.id), trip) : trip))
-    .filter((trip) => trip !== known.get(trip.id));
-
-  const updatedTrips = trips.filter(({ id }) => known.has(id)).length;
+  const settings = settingsToFill(ours.settings, theirs.settings, ours.tripsById.size > 0);
+  const trips = [];
   const counts = {
-    newTrips: trips.length - updatedTrips,
-    updatedTrips,
+    newTrips: 0,
+    updatedTrips: 0,
     newPlates: plates.length - ours.plates.length,
     settings: Object.keys(settings).length,
   };
-  return { trips, plates, settings, counts };
+
+  function addTrip(trip) {
+    const theirTrip = { ...trip, plateId: idHere.get(trip.plateId) ?? trip.plateId };
+    const ourTrip = ours.tripsById.get(trip.id);
+    const mergedTrip = ourTrip ? mergeTrip(ourTrip, theirTrip) : theirTrip;
+    if (mergedTrip === ourTrip) return;
+    trips.push(mergedTrip);
+    if (ourTrip) counts.updatedTrips += 1;
+    else counts.newTrips += 1;
+  }
+
+  return { addTrip, getResult: () => ({ trips, plates, settings, counts }) };
 }

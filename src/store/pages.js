@@ -21,15 +21,18 @@ export function findTrip(pages, id) {
   return page?.[placesById(page).get(id)];
 }
 
-/** Replaces the trips that exist and appends the others. */
-export function putTrips(pages, trips) {
+/**
+ * Replaces the trips that exist and appends the others. `findPageIndex(id)` returns -1 for a new
+ * trip. The default scans every page, so a caller with many trips passes an indexed lookup.
+ */
+export function putTrips(pages, trips, findPageIndex = (id) => pageNumberOf(pages, id)) {
   const next = [...pages];
   const writable = (number) => {
     if (next[number] === pages[number]) next[number] = [...(pages[number] ?? [])];
     return next[number];
   };
   for (const trip of trips) {
-    const number = pageNumberOf(pages, trip.id);
+    const number = findPageIndex(trip.id);
     if (number >= 0) writable(number)[placesById(pages[number]).get(trip.id)] = trip;
     else writable(next.at(-1)?.length < PAGE_SIZE ? next.length - 1 : next.length).push(trip);
   }

@@ -31,7 +31,11 @@ export function createRecordsTable(open) {
       } while (rows.length === ROWS_PER_READ);
     },
 
-    /** All or nothing. Each change is { key, value }, { key, renameTo }, or { key } to delete. */
+    /**
+     * All or nothing. Each change is { key, value } for text, { key, data } for JSON,
+     * { key, renameTo }, or { key } to delete. `data` is serialized just before its own statement,
+     * so a large write neither blocks the thread nor holds the text of every row in memory.
+     */
     write: (changes) =>
       withDatabase((db) =>
         db.withTransactionAsync(async () => {
@@ -41,8 +45,9 @@ export function createRecordsTable(open) {
   };
 }
 
-function statementFor({ key, value, renameTo }) {
+function statementFor({ key, value, data, renameTo }) {
   if (renameTo) return ['UPDATE records SET key = ? WHERE key = ?', [renameTo, key]];
-  if (value === undefined) return ['DELETE FROM records WHERE key = ?', [key]];
-  return ['INSERT OR REPLACE INTO records (key, value) VALUES (?, ?)', [key, value]];
+  const text = data === undefined ? value : JSON.stringify(data);
+  if (text === undefined) return ['DELETE FROM records WHERE key = ?', [key]];
+  return ['INSERT OR REPLACE INTO records (key, value) VALUES (?, ?)', [key, text]];
 }

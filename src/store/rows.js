@@ -40,10 +40,10 @@ export function parseRow({ key, value }) {
   }
 }
 
-/** The rows that differ between two states, found by identity. */
+/** The rows that differ between two states, found by identity, as changes for the records table. */
 export function changedRows(before, after) {
   const changes = [];
-  const compare = (key, was, is) => was !== is && changes.push({ key, value: JSON.stringify(is) });
+  const compare = (key, was, is) => was !== is && changes.push({ key, data: is });
   for (const key of Object.keys(before)) {
     if (key !== 'pages') compare(key, before[key], after[key]);
   }

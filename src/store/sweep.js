@@ -1,7 +1,8 @@
 import { dayAt } from '../rules/moments';
 import { daysAfter, inRange } from '../rules/periods';
 import { commit, storedState } from './commit';
-import { namedPaths } from './fileActions';
+import { collectNamedPaths } from './queries/filePaths';
+import { forEachInTimeSlices } from './queries/timeSlices';
 import { deviceNoted } from './slices/device';
 
 // Listing ten years of files takes too long to do at every launch.
@@ -21,11 +22,15 @@ export const sweepStrayFiles =
     if (device.sweptOn && inRange(device.sweptOn, lately)) return;
 
     const present = [...(await files.list('files')), ...(await files.list('thumbs'))];
-    const named = new Set(namedPaths(await dispatch(storedState())));
-    for (const path of present) {
+    const named = await collectNamedPaths(await dispatch(storedState()));
+    const unreferencedPaths = [];
+    await forEachInTimeSlices(present, (path) => {
+      if (!named.has(path.replace(/^thumbs\//, 'files/'))) unreferencedPaths.push(path);
+    });
+    for (const path of unreferencedPaths) {
       // A file on its way in has no record yet, and while it is copied not even its name.
       if (storage.claimed.size) return;
-      if (!named.has(path.replace(/^thumbs\//, 'files/'))) await files.remove(path);
+      await files.remove(path);
     }
     await dispatch(commit(deviceNoted({ sweptOn: today })));
   };

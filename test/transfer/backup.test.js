@@ -3,6 +3,7 @@ import { dayAt } from '../../src/rules/moments';
 import { daysAfter } from '../../src/rules/periods';
 import { ProNeeded } from '../../src/rules/tiers';
 import { tidyUp } from '../../src/store/launchActions';
+import { saveSettings } from '../../src/store/settingsActions';
 import { backUpIfWaiting, backUpNow, restoreBackup } from '../../src/store/transfer/backupActions';
 import { SILENCE_MS } from '../../src/store/transfer/backupCalls';
 import { selectBackupStatus, selectNeedsExport } from '../../src/store/transfer/status';
@@ -260,6 +261,14 @@ describe('restoring', () => {
     await store.dispatch(restoreBackup());
     expect(tripsIn(store)).toHaveLength(4);
     expect(logbookOf(phone).files).toEqual(files);
+  });
+
+  test('keeps a setting that is saved while its files are copied', async () => {
+    const { cloud } = await backedUpPhone();
+    const { store, services } = await newPhone({ cloud, pro: true });
+    beforeNext(services.files, 'keep', () => store.dispatch(saveSettings({ companyName: 'Acme' })));
+    await store.dispatch(restoreBackup());
+    expect(store.getState().settings.companyName).toBe('Acme');
   });
 
   test("a damaged page's trips stay in the backup beside new work, and come back", async () => {

@@ -1,5 +1,5 @@
 import { withEnd } from '../../src/rules/handover';
-import { mergeLogbooks } from '../../src/rules/merge';
+import { createMerger } from '../../src/rules/merge';
 import { DEFAULT_SETTINGS } from '../../src/rules/settings';
 import { cars, chassisNumber, makeTrip, PLATE } from '../support/trips';
 
@@ -9,17 +9,24 @@ const TRIP = makeTrip(cars(3));
 const EDITED = { ...TRIP, deliveryPoint: 'Koper', updatedAt: '2027-04-01T00:00:00.000Z' };
 
 const logbook = (values) => ({ trips: [], plates: [], settings: DEFAULT_SETTINGS, ...values });
-const merge = (ours, theirs) => mergeLogbooks(logbook(ours), logbook(theirs));
 const check = (...ids) => ({ at: AT, marks: ids.map((id) => ({ id })) });
 const plate = (id, text, isDefault = false) => ({ ...PLATE, id, plate: text, isDefault });
 
+function mergeLogbooks(ourValues, theirValues) {
+  const [ours, theirs] = [logbook(ourValues), logbook(theirValues)];
+  const tripsById = new Map(ours.trips.map((trip) => [trip.id, trip]));
+  const merger = createMerger({ ...ours, tripsById }, theirs);
+  for (const trip of theirs.trips) merger.addTrip(trip);
+  return merger.getResult();
+}
+
 /** The merged trip, which must be the same from either side, and settled after one merge. */
 function united(one, other) {
-  const [trip = one] = merge({ trips: [one] }, { trips: [other] }).trips;
-  const [mirrored = other] = merge({ trips: [other] }, { trips: [one] }).trips;
+  const [trip = one] = mergeLogbooks({ trips: [one] }, { trips: [other] }).trips;
+  const [mirrored = other] = mergeLogbooks({ trips: [other] }, { trips: [one] }).trips;
   expect(mirrored).toEqual(trip);
   for (const again of [one, other]) {
-    expect(merge({ trips: [trip] }, { trips: [structuredClone(again)] }).trips).toEqual([]);
+    expect(mergeLogbooks({ trips: [trip] }, { trips: [structuredClone(again)] }).trips).toEqual([]);
   }
   return trip;
 }
@@ -27,7 +34,7 @@ function united(one, other) {
 describe('trips', () => {
   test('only new and changed ones are counted', () => {
     const same = makeTrip();
-    const { counts } = merge(
+    const { counts } = mergeLogbooks(
       { trips: [TRIP, same, makeTrip()] },
       { trips: [EDITED, same, makeTrip()] },
     );
@@ -97,7 +104,7 @@ describe('trips', () => {
 
 describe('plates', () => {
   test('those with the same text become one, their trips follow, and our default stays', () => {
-    const { plates, trips, counts } = merge(
+    const { plates, trips, counts } = mergeLogbooks(
       { plates: [plate('ours', 'AB12CD', true)] },
       {
         plates: [plate('twin', 'AB-12 CD'), plate('other', 'ZZ99', true)],
@@ -110,7 +117,7 @@ describe('plates', () => {
   });
 
   test('their default is taken where there is none', () => {
-    const { plates } = merge(
+    const { plates } = mergeLogbooks(
       { plates: [plate('ours', 'AB12CD')] },
       { plates: [plate('twin', 'AB12CD', true)] },
     );
@@ -119,7 +126,7 @@ describe('plates', () => {
 
   test('one that was renamed here does not come back', () => {
     const plates = [plate('same', 'NEW1')];
-    expect(merge({ plates }, { plates: [plate('same', 'OLD1')] }).plates).toBe(plates);
+    expect(mergeLogbooks({ plates }, { plates: [plate('same', 'OLD1')] }).plates).toBe(plates);
   });
 });
 
@@ -128,6 +135,11 @@ test('only empty settings are filled, and the unit only where there is no trip t
   const theirs = {
     settings: { companyName: 'Theirs', weeklyTargetKm: 2500, unit: 'mi', logoPath: null },
   };
-  expect(merge({ settings }, theirs).settings).toEqual({ weeklyTargetKm: 2500, unit: 'mi' });
-  expect(merge({ settings, trips: [TRIP] }, theirs).settings).toEqual({ weeklyTargetKm: 2500 });
+  expect(mergeLogbooks({ settings }, theirs).settings).toEqual({
+    weeklyTargetKm: 2500,
+    unit: 'mi',
+  });
+  expect(mergeLogbooks({ settings, trips: [TRIP] }, theirs).settings).toEqual({
+    weeklyTargetKm: 2500,
+  });
 });

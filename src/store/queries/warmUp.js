@@ -1,20 +1,20 @@
-import { breathe } from '../../rules/timeout';
 import { placesById } from '../pages';
 import { searchTextsOf } from './history';
+import { overviewOf } from './overview';
 import { tripsByPlate } from './plateHistory';
 import { VOCABULARIES } from './suggestions';
+import { forEachInTimeSlices } from './timeSlices';
 
-const SLICE_MS = 8;
+const PAGE_CACHES = [
+  overviewOf,
+  placesById,
+  tripsByPlate,
+  searchTextsOf,
+  ...Object.values(VOCABULARIES),
+];
 
 /** Fills the pages' caches between frames, so that no first tap or keystroke has to. */
 export async function warmUp(pages) {
-  let since = Date.now();
-  for (const cached of [placesById, tripsByPlate, searchTextsOf, ...Object.values(VOCABULARIES)]) {
-    for (let number = pages.length - 1; number >= 0; number -= 1) {
-      cached(pages[number]);
-      if (Math.abs(Date.now() - since) < SLICE_MS) continue;
-      await breathe();
-      since = Date.now();
-    }
-  }
+  const newestFirst = [...pages].reverse();
+  for (const fillCache of PAGE_CACHES) await forEachInTimeSlices(newestFirst, fillCache);
 }

@@ -8,7 +8,8 @@ import { transferChanged } from '../slices/transfer';
 import { openBackup, writeBackup } from './backupCalls';
 import { exclusively } from './exclusively';
 import { failure } from './failure';
-import { mergedLogbook, mergeSnapshot } from './mergeActions';
+import { mergeSnapshot } from './mergeActions';
+import { mergeRecords } from './mergePlan';
 import { createProgress } from './progress';
 import { readRecords, takeSnapshot } from './snapshots';
 import { selectBackupStatus, selectIsWaiting } from './status';
@@ -51,7 +52,7 @@ async function replaceBackup(dispatch, getState, { backupStore, files, newId }) 
   // The backup may be the only copy of a damaged row's records, so they are carried over.
   const logbook =
     held && state.session.damaged
-      ? mergedLogbook(state, await readRecords(held.read, createProgress())).logbook
+      ? (await mergeRecords(state, await readRecords(held.read, createProgress()))).logbook
       : state;
   await writeBackup(backupStore, { ...(await takeSnapshot(logbook, files)), revision, replaces });
   await dispatch(

@@ -2,7 +2,7 @@ import { discardFiles } from '../fileActions';
 import { listArchive, readFrom } from './archive';
 import { withReader } from './bytes';
 import { failure } from './failure';
-import { mergeSnapshot, pathsIn, previewMerge } from './mergeActions';
+import { mergeSnapshot, previewMerge } from './mergeActions';
 import { createProgress } from './progress';
 import { readRecords } from './snapshots';
 
@@ -44,7 +44,7 @@ export const applyImport =
   ({ uri, entries, records }, { onProgress } = {}) =>
   async (dispatch, _getState, { files }) => {
     const progress = createProgress(onProgress);
-    progress.start(pathsIn(records).length);
+    progress.start(records.paths.size);
     const summary = await withReader(files, uri, (reader) =>
       dispatch(mergeSnapshot({ records, read: readFrom(reader, entries), progress })),
     ).catch((cause) => {

@@ -1,4 +1,4 @@
-import { breathe } from '../../rules/timeout';
+import { createTimeSlice } from '../queries/timeSlices';
 
 const SLICE_MS = 30;
 
@@ -6,7 +6,7 @@ const SLICE_MS = 30;
 export function createProgress(onProgress) {
   let done = 0;
   let total = 0;
-  let since = Date.now();
+  const timeSlice = createTimeSlice(SLICE_MS);
 
   return {
     start(steps) {
@@ -16,10 +16,9 @@ export function createProgress(onProgress) {
 
     async step() {
       done += 1;
-      if (Math.abs(Date.now() - since) < SLICE_MS) return;
+      if (!timeSlice.isExpired()) return;
       onProgress?.(Math.min(done, total), total);
-      await breathe();
-      since = Date.now();
+      await timeSlice.yieldThread();
     },
 
     finish: () => onProgress?.(total, total),

@@ -8,8 +8,8 @@ import {
   newIndex,
   partName,
 } from '../../rules/snapshot';
-import { namedPaths } from '../fileActions';
 import { perPage } from '../pages';
+import { collectNamedPaths } from '../queries/filePaths';
 import { crc32, keptBytes } from './bytes';
 import { createProgress } from './progress';
 
@@ -26,8 +26,8 @@ export async function takeSnapshot(logbook, files) {
     if (page.length) parts.set(partName(number, checksumOf(page)), page);
     await pace.step();
   }
-  const paths = namedPaths(logbook);
-  const index = newIndex({ plates, settings, parts: [...parts.keys()], fileCount: paths.length });
+  const paths = await collectNamedPaths(logbook);
+  const index = newIndex({ plates, settings, parts: [...parts.keys()], fileCount: paths.size });
 
   return {
     names: [INDEX, ...index.parts, ...paths],
@@ -39,7 +39,10 @@ export async function takeSnapshot(logbook, files) {
   };
 }
 
-/** The checked { trips, plates, settings } of a snapshot. `progress` keeps room for its files. */
+/**
+ * The checked { trips, plates, settings } of a snapshot, and the Set of file `paths` that they
+ * reference. `progress` keeps room for those files.
+ */
 export async function readRecords(read, progress) {
   const readJson = async (name) => decodeJson(name, await read(name));
   const { plates, settings, parts, fileCount } = checkedIndex(await readJson(INDEX));
@@ -52,5 +55,6 @@ export async function readRecords(read, progress) {
     pages.push(trips);
     await progress.step();
   }
-  return { trips: pages.flat(), plates, settings };
+  const paths = await collectNamedPaths({ pages, settings });
+  return { trips: pages.flat(), plates, settings, paths };
 }
