@@ -3,10 +3,11 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useOpenScreen } from '../hooks/useOpenScreen';
 import { usePrompts } from '../hooks/usePrompts';
-import { conditionSummary } from '../rules/condition';
+import { summarizeCondition } from '../rules/condition';
 import { choiceField, optionsOf } from '../rules/fields';
 import { ENDS, UNSIGNED_REASONS } from '../rules/handover';
 import { showMoment } from '../rules/moments';
+import { changesSinceSigning } from '../rules/signedFacts';
 import { recordUnsigned } from '../store/handoverActions';
 import ChangesAfterSigning from './ChangesAfterSigning';
 import FormSheet from './FormSheet';
@@ -22,6 +23,18 @@ const reasonField = choiceField({
   options: optionsOf(UNSIGNED_REASONS),
 });
 
+function describeReplacement(trip, end) {
+  const { signerName, signedAt, reservations } = trip.handover[end].signature;
+  const hasChanges = changesSinceSigning(trip, end).length > 0;
+  return [
+    `${signerName} signed on ${showMoment(signedAt)}. That signature is deleted when a new one is saved.`,
+    hasChanges && 'So is the list of changes made after it.',
+    reservations && 'Its reservations are filled in for the new signer.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
 /** One end of the trip: its condition, and its signature or the reason for none. */
 export default function HandoverPanel({ trip, end }) {
   const navigation = useNavigation();
@@ -30,7 +43,8 @@ export default function HandoverPanel({ trip, end }) {
   const openPad = useOpenScreen('Signature', 'signature');
   const [explaining, setExplaining] = useState(false);
   const { signature, unsigned } = trip.handover[end];
-  const { lines, marked } = conditionSummary(trip, end);
+  const { lines, warningLines } = summarizeCondition(trip, end);
+  const hasWarning = warningLines.length > 0;
   const place = { tripId: trip.id, end };
 
   async function sign() {
@@ -38,7 +52,7 @@ export default function HandoverPanel({ trip, end }) {
       !signature ||
       (await confirm({
         title: 'Replace the signature?',
-        message: `${signature.signerName} signed on ${showMoment(signature.signedAt)}. That signature is deleted when a new one is saved.`,
+        message: describeReplacement(trip, end),
         action: 'Replace',
       }));
     if (sure) openPad(place);
@@ -50,8 +64,8 @@ export default function HandoverPanel({ trip, end }) {
       <ChangesAfterSigning trip={trip} end={end} />
       <RowList>
         <MenuRow
-          icon={marked ? 'warning-outline' : 'clipboard-outline'}
-          tone={marked ? 'warning' : undefined}
+          icon={hasWarning ? 'warning-outline' : 'clipboard-outline'}
+          tone={hasWarning ? 'warning' : undefined}
           title={ENDS[end].title}
           hint={lines.join('\n')}
           onPress={() => navigation.navigate('Condition', place)}

@@ -1,48 +1,36 @@
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { conditionOf, conditionSummary, marksShownAt } from '../rules/condition';
-import { ENDS, WHOLE_LOAD } from '../rules/handover';
 import { endsSignedAt } from '../rules/signedFacts';
-import { cargoFacts, showCargo } from '../rules/trips';
+import { cargoFacts, showCargo, showRoute } from '../rules/trips';
 import { space } from '../theme';
+import ConditionFindings from './ConditionFindings';
 import FactList from './FactList';
-import MarkRow from './MarkRow';
 import Panel from './Panel';
-import RouteMarks from './RouteMarks';
 import Words from './Words';
 
-/** The `facts` that a signature will keep: the short of it first, then every detail. */
+/**
+ * Renders the `facts` that a signature will store. The findings at `end` come first, because on a
+ * small screen only the top of this panel is visible above the pad.
+ */
 export default function SignedFor({ facts, end }) {
-  const marked = conditionOf(facts).filter((entry) => marksShownAt(entry, end).length > 0);
-  const condition = endsSignedAt(end).map((at) => {
-    const summary = conditionSummary(facts, at);
-    const tone = summary.marked && at === end ? 'warning' : undefined;
-    return { label: ENDS[at].title, value: summary.lines.join('\n'), tone };
-  });
-  const photos = { label: 'Photos', value: String(facts.attachments.length) };
+  const endsLatestFirst = [...endsSignedAt(end)].reverse();
+  const photoCount = { label: 'Photos', value: String(facts.attachments.length) };
 
   return (
     <Panel>
-      <RouteMarks trip={facts} />
-      <FactList facts={[{ label: 'Cargo', value: showCargo(facts) }, ...condition.reverse()]} />
-      {marked.map((entry) => (
-        <View key={entry.subject} style={styles.marks}>
-          {entry.subject !== WHOLE_LOAD && <Words look="label">{entry.label}</Words>}
-          {marksShownAt(entry, end).map((mark) => (
-            <MarkRow
-              key={mark.id}
-              mark={mark}
-              detail={entry[end].marks.includes(mark) ? undefined : 'Marked at loading'}
-            />
-          ))}
-        </View>
+      <View style={styles.header}>
+        <Words look="strong">{showRoute(facts)}</Words>
+        <Words look="note">{showCargo(facts)}</Words>
+      </View>
+      {endsLatestFirst.map((signedEnd) => (
+        <ConditionFindings key={signedEnd} trip={facts} end={signedEnd} />
       ))}
       <Divider />
-      <FactList facts={[...cargoFacts(facts).slice(1), photos]} />
+      <FactList facts={[...cargoFacts(facts).slice(1), photoCount]} />
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  marks: { gap: space.xs },
+  header: { gap: space.xs },
 });

@@ -1,4 +1,4 @@
-import { offsetOf, showMoment } from '../rules/moments';
+import { showZonedMoment } from '../rules/moments';
 import { palette, radius } from '../theme';
 import { LETTERHEAD_STYLES } from './letterhead';
 import { markup } from './markup';
@@ -36,9 +36,6 @@ const STYLES = markup`
   .figures > div { flex: 1; padding: 0 10px; }
   .figures > div + div { border-left: 1px solid ${palette.card}; }
   ${LETTERHEAD_STYLES}`;
-
-/** A document travels to other time zones, so its times name theirs. */
-export const showZonedMoment = (moment) => `${showMoment(moment)} UTC${offsetOf(moment)}`;
 
 export const showMade = (moment) => `Made with Haulnote on ${showZonedMoment(moment)}`;
 

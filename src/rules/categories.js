@@ -5,6 +5,7 @@ import {
   parseContainerId,
   parseUnNumber,
 } from './cargoNumbers';
+import { describePalletDiscrepancy, describeSealDiscrepancy } from './discrepancies';
 import {
   chassisField,
   choiceField,
@@ -39,6 +40,8 @@ const description = (required) =>
  *               `suggested` ones offer earlier values.
  *   headline    the cargo in a few words, for cards and report rows
  *   reading     what is measured at each end of the trip, if anything
+ *   describeDiscrepancy
+ *               returns the warning text for an unexpected `reading`, or null
  *   perVehicle  its vehicles are counted, and inspected one by one
  */
 export const CATEGORIES = {
@@ -87,6 +90,7 @@ export const CATEGORIES = {
         { value: false, label: 'Not intact' },
       ],
     }),
+    describeDiscrepancy: describeSealDiscrepancy,
   },
   PALLET: {
     label: 'Pallets',
@@ -104,6 +108,7 @@ export const CATEGORIES = {
     ],
     headline: (cargo) => counted(cargo.palletCount, 'pallet'),
     reading: wholeField({ name: 'reading', label: 'Pallets counted', max: 9999, example: '33' }),
+    describeDiscrepancy: describePalletDiscrepancy,
   },
   MACHINERY: {
     label: 'Machinery',

@@ -69,34 +69,52 @@ export function readingAt(trip, end) {
   return { label: field.label, value: reading === null ? NOT_RECORDED : field.show(reading) };
 }
 
-function vehicleFindings(trip, states, end) {
-  const checked = states.filter((state) => state.inspected);
-  const tally = (compared, marked) =>
-    checked.filter((s) => s.compared === compared && s.marks.length > 0 === marked).length;
-  const unchecked = end === 'delivery' ? ' not inspected at loading' : '';
-  return [
-    [tally(true, true), (cars) => `New damage on ${cars}`],
-    [tally(false, true), (cars) => `Damage on ${cars}${unchecked}`],
-    [tally(true, false), (cars) => `No new damage on ${cars}`],
-    [tally(false, false), (cars) => `No damage on ${cars}${unchecked}`],
-    // Vehicles without a chassis number are among the ones that nobody checked.
-    [vehiclesOf(trip) - checked.length, (cars) => `${cars} not inspected`],
-  ]
-    .filter(([count]) => count > 0)
-    .map(([count, say]) => say(counted(count, 'vehicle')));
+/** Describes how the reading at `end` differs from the expected one. Returns null if it matches. */
+function getReadingDiscrepancy(trip, end) {
+  const { describeDiscrepancy } = CATEGORIES[trip.category];
+  const { reading } = trip.handover[end];
+  if (!describeDiscrepancy || reading === null) return null;
+  const loadingReading = end === 'delivery' ? trip.handover.loading.reading : null;
+  return describeDiscrepancy({ reading, loadingReading, cargo: trip.categoryData });
 }
 
-/** One end in a few `lines`, and whether anything was `inspected` or `marked` there. */
-export function conditionSummary(trip, end) {
+function getVehicleFindings(trip, states, end) {
+  const inspectedStates = states.filter((state) => state.inspected);
+  const damagedStates = inspectedStates.filter((state) => state.marks.length > 0);
+  const undamagedStates = inspectedStates.filter((state) => state.marks.length === 0);
+  const countCompared = (subset) => subset.filter((state) => state.compared).length;
+  const countUncompared = (subset) => subset.length - countCompared(subset);
+  const suffix = end === 'delivery' ? '; not inspected at loading' : '';
+  return [
+    { count: countCompared(damagedStates), prefix: 'New damage on ', isWarning: true },
+    { count: countUncompared(damagedStates), prefix: 'Damage on ', suffix, isWarning: true },
+    { count: countCompared(undamagedStates), prefix: 'No new damage on ' },
+    { count: countUncompared(undamagedStates), prefix: 'No damage on ', suffix },
+    // `vehiclesOf` includes vehicles without a chassis number, which cannot be inspected.
+    { count: vehiclesOf(trip) - inspectedStates.length, suffix: ' not inspected' },
+  ]
+    .filter((group) => group.count > 0)
+    .map((group) => ({
+      text: [group.prefix, counted(group.count, 'vehicle'), group.suffix].join(''),
+      isWarning: group.isWarning,
+    }));
+}
+
+/** Summarises `end` as `lines`. `warningLines` is the subset that reports damage or a discrepancy. */
+export function summarizeCondition(trip, end) {
   const states = conditionOf(trip).map((entry) => entry[end]);
-  const inspected = states.some((state) => state.inspected);
-  const lines =
-    inspected && CATEGORIES[trip.category].perVehicle
-      ? vehicleFindings(trip, states, end)
-      : [states[0].verdict];
+  const findings =
+    CATEGORIES[trip.category].perVehicle && states.some((state) => state.inspected)
+      ? getVehicleFindings(trip, states, end)
+      : [{ text: states[0].verdict, isWarning: states[0].marks.length > 0 }];
   if (trip.handover[end].reading !== null) {
     const { label, value } = readingAt(trip, end);
-    lines.push(`${label}: ${value}`);
+    findings.push({ text: `${label}: ${value}` });
   }
-  return { lines, inspected, marked: states.some((state) => state.marks.length > 0) };
+  const discrepancy = getReadingDiscrepancy(trip, end);
+  if (discrepancy) findings.unshift({ text: discrepancy, isWarning: true });
+  return {
+    lines: findings.map((finding) => finding.text),
+    warningLines: findings.filter((finding) => finding.isWarning).map((finding) => finding.text),
+  };
 }

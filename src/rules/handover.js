@@ -65,6 +65,9 @@ export const marksOf = (trip, end, subject) => trip.handover[end].checks[subject
 export const hasMarks = (trip, subject) =>
   Object.keys(ENDS).some((end) => marksOf(trip, end, subject).length > 0);
 
+export const hasSignature = (trip) =>
+  Object.values(trip.handover).some(({ signature }) => signature !== null);
+
 export const hasCondition = (trip) =>
   Object.values(trip.handover).some(
     ({ checks, reading }) => reading !== null || Object.keys(checks).length > 0,

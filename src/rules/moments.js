@@ -31,6 +31,9 @@ export const stampAfter = (previous, now) =>
 export const showDay = (day, pattern = 'd MMM yyyy') => format(parseISO(day), pattern);
 export const showMoment = (moment) => `${showDay(dayOf(moment))}, ${moment.slice(11, 16)}`;
 
+/** Includes the UTC offset, for text that is read in other time zones. */
+export const showZonedMoment = (moment) => `${showMoment(moment)} UTC${offsetOf(moment)}`;
+
 /** No time has passed on a trip that starts later, or when the clock was set back. */
 export function showDuration(ms) {
   const minutes = Math.max(0, Math.floor(ms / MINUTE));

@@ -1,8 +1,8 @@
 import { GROUPS } from './attachments';
 import { conditionOf, NOT_INSPECTED, NOT_RECORDED, readingAt, showMarkWithNote } from './condition';
 import { NOTHING } from './distances';
-import { ENDS, WHOLE_LOAD } from './handover';
-import { showMoment } from './moments';
+import { ENDS, marksOf, subjectsOf, WHOLE_LOAD } from './handover';
+import { showZonedMoment } from './moments';
 import { cargoFacts } from './trips';
 
 /** The sender signs for loading. The recipient is shown both ends. */
@@ -32,12 +32,37 @@ export function factsToSign(trip, end) {
   };
 }
 
-// A `minor` fact is not worth a line of its own when its vehicle or category came or went.
-function conditionFacts(facts, at) {
+/** Whether any signature of `trip` covers the condition at `end`. */
+export const isConditionSigned = (trip, end) =>
+  Object.keys(ENDS).some(
+    (signedEnd) => trip.handover[signedEnd].signature && endsSignedAt(signedEnd).includes(end),
+  );
+
+const getMarkIds = (trip, subject) =>
+  Object.keys(ENDS).flatMap((end) => marksOf(trip, end, subject).map((mark) => mark.id));
+
+/**
+ * Returns the subject of `trip` that `signedSubject` was corrected to, identified by a shared mark
+ * id, or else `signedSubject`. A mark that moved to another signed vehicle is not a correction.
+ */
+function resolveSubject(signedSubject, facts, trip) {
+  if (subjectsOf(trip).includes(signedSubject)) return signedSubject;
+  const signedMarkIds = getMarkIds(facts, signedSubject);
+  const correctedSubject = subjectsOf(trip)
+    .filter((subject) => !subjectsOf(facts).includes(subject))
+    .find((subject) => getMarkIds(trip, subject).some((id) => signedMarkIds.includes(id)));
+  return correctedSubject ?? signedSubject;
+}
+
+// A `minor` fact is omitted from the changes when its vehicle or category was added or removed.
+function getConditionFacts(facts, at, trip) {
   const reading = readingAt(facts, at);
   return [
     ...conditionOf(facts).map(({ subject, [at]: { inspected, marks } }) => ({
-      label: subject === WHOLE_LOAD ? ENDS[at].title : `${ENDS[at].title}, ${subject}`,
+      label:
+        subject === WHOLE_LOAD
+          ? ENDS[at].title
+          : `${ENDS[at].title}, ${resolveSubject(subject, facts, trip)}`,
       value: inspected
         ? marks.map(showMarkWithNote).join('; ') || 'Inspected, no marks'
         : NOT_INSPECTED,
@@ -49,12 +74,13 @@ function conditionFacts(facts, at) {
   ];
 }
 
-function factsByLabel(facts, end) {
+/** Vehicles are labelled with the chassis numbers that they have in `trip`. */
+function indexFactsByLabel(facts, end, trip) {
   const all = [
     { label: 'Loading point', value: facts.loadingPoint },
     { label: 'Delivery point', value: facts.deliveryPoint },
     ...cargoFacts(facts),
-    ...endsSignedAt(end).flatMap((at) => conditionFacts(facts, at)),
+    ...endsSignedAt(end).flatMap((at) => getConditionFacts(facts, at, trip)),
   ];
   return new Map(all.map((fact) => [fact.label, fact]));
 }
@@ -70,8 +96,8 @@ function linesOnlyIn(fact, other) {
 export function changesSinceSigning(trip, end) {
   const facts = trip.handover[end].signature?.facts;
   if (!facts) return [];
-  const before = factsByLabel(facts, end);
-  const after = factsByLabel(trip, end);
+  const before = indexFactsByLabel(facts, end, trip);
+  const after = indexFactsByLabel(trip, end, trip);
 
   const edits = [...new Set([...before.keys(), ...after.keys()])].flatMap((label) => {
     const [was, is] = [before.get(label), after.get(label)];
@@ -83,7 +109,7 @@ export function changesSinceSigning(trip, end) {
     .filter(({ id }) => !trip.attachments.some((file) => file.id === id))
     .map(({ kind, createdAt }) => ({
       label: `${GROUPS[kind].label} photo`,
-      signed: `Added ${showMoment(createdAt)}`,
+      signed: `Added ${showZonedMoment(createdAt)}`,
       now: 'Deleted',
     }));
   return [...edits, ...deletions];

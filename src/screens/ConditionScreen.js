@@ -6,12 +6,14 @@ import MarkSheet from '../components/MarkSheet';
 import NewMarkSheet from '../components/NewMarkSheet';
 import Page from '../components/Page';
 import ReadingPanel from '../components/ReadingPanel';
+import SignedWarning from '../components/SignedWarning';
 import Words from '../components/Words';
 import { useServices } from '../hooks/useServices';
 import { useTask } from '../hooks/useTask';
 import { useTrip } from '../hooks/useTrip';
 import { cleanVerdict, conditionOf, marksShownAt } from '../rules/condition';
 import { ENDS } from '../rules/handover';
+import { isConditionSigned } from '../rules/signedFacts';
 import { showCargo } from '../rules/trips';
 import { addMark, deleteMark, recordNoDamage } from '../store/handoverActions';
 
@@ -73,6 +75,7 @@ export default function ConditionScreen({ navigation, route }) {
       <Words look="note" numberOfLines={2}>
         {showCargo(trip)}
       </Words>
+      {isConditionSigned(trip, end) && <SignedWarning />}
       {entries.map((entry) => (
         <InspectionCard
           key={entry.subject}

@@ -28,9 +28,11 @@ const [nameField, reservationsField] = SIGNER_FIELDS;
 export default function SignatureScreen({ navigation, route }) {
   const { tripId, end } = route.params;
   const dispatch = useDispatch();
-  const facts = factsToSign(useTrip(tripId), end);
+  const trip = useTrip(tripId);
+  const facts = factsToSign(trip, end);
+  const previousReservations = trip.handover[end].signature?.reservations;
   const form = useForm({
-    defaultValues: inputsOf(SIGNER_FIELDS),
+    defaultValues: inputsOf(SIGNER_FIELDS, { reservations: previousReservations }),
     resolver: zodResolver(schemaOf(SIGNER_FIELDS)),
   });
   const pad = useRef(null);

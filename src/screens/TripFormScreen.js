@@ -3,10 +3,12 @@ import { useDispatch } from 'react-redux';
 import ActionButton from '../components/ActionButton';
 import DraftOffers from '../components/DraftOffers';
 import Page from '../components/Page';
+import SignedWarning from '../components/SignedWarning';
 import TripFields from '../components/TripFields';
 import { useDistanceCheck } from '../hooks/useDistanceCheck';
 import { useTask } from '../hooks/useTask';
 import { useTripForm } from '../hooks/useTripForm';
+import { hasSignature } from '../rules/handover';
 import { saveTrip } from '../store/tripActions';
 
 export default function TripFormScreen({ navigation, route: { params } }) {
@@ -37,6 +39,7 @@ export default function TripFormScreen({ navigation, route: { params } }) {
           onResume={(tripId) => navigation.replace('TripForm', { tripId })}
         />
       )}
+      {trip && hasSignature(trip) && <SignedWarning />}
       <TripFields
         ref={fields}
         form={form}

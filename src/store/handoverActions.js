@@ -11,17 +11,21 @@ const SIGNATURE = { longEdge: 1000, quality: 1, format: 'png' };
 const editTrip = (id, change) => changeTrip(id, (trip) => touched(change(trip)));
 const now = () => momentAt(Date.now());
 
-/** Says "No damage" of those `subjects` that are not yet inspected. */
+/** Returns a signed check without marks, so that Undo then "No damage" keeps its timestamp. */
+const findSignedCleanCheck = (trip, end, subject) =>
+  Object.values(trip.handover)
+    .map(({ signature }) => signature?.facts.handover[end].checks[subject])
+    .find((check) => check?.marks.length === 0);
+
+/** Records a check without marks for each of `subjects` that has no check at `end`. */
 export const recordNoDamage = (tripId, end, subjects) =>
   editTrip(tripId, (trip) => {
-    const rest = subjectsOf(trip).filter(
-      (s) => subjects.includes(s) && !trip.handover[end].checks[s],
-    );
-    return withChecks(
-      trip,
-      end,
-      Object.fromEntries(rest.map((s) => [s, { at: now(), marks: [] }])),
-    );
+    const newChecks = {};
+    for (const subject of subjectsOf(trip)) {
+      if (!subjects.includes(subject) || trip.handover[end].checks[subject]) continue;
+      newChecks[subject] = findSignedCleanCheck(trip, end, subject) ?? { at: now(), marks: [] };
+    }
+    return withChecks(trip, end, newChecks);
   });
 
 export const undoNoDamage = (tripId, end, subject) =>

@@ -134,7 +134,7 @@ describe('nine cars', () => {
     });
     expect(summary).toContain(
       'After the signature of Delivery point Łódź Київ Sender, Recipient ' +
-        'Arrival photo Added 30 Mar 2027, 16:30 Deleted Recipient Trip record',
+        'Arrival photo Added 30 Mar 2027, 16:30 UTC+02:00 Deleted Recipient Trip record',
     );
     expect(summary).toContain('Dent, bonnet (1 photo deleted)');
   });

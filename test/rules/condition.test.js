@@ -1,4 +1,4 @@
-import { conditionOf, conditionSummary, marksShownAt } from '../../src/rules/condition';
+import { conditionOf, marksShownAt, summarizeCondition } from '../../src/rules/condition';
 import { withEnd } from '../../src/rules/handover';
 import { cars, chassisNumber, inspected, makeTrip } from '../support/trips';
 
@@ -50,14 +50,14 @@ test('the summary accounts for every vehicle, those without a chassis number too
     ['delivery', B, DENT],
     ['delivery', C, DENT],
   );
-  expect(conditionSummary(trip, 'loading').lines).toEqual([
+  expect(summarizeCondition(trip, 'loading').lines).toEqual([
     'Damage on 1 vehicle',
     'No damage on 1 vehicle',
     '3 vehicles not inspected',
   ]);
-  expect(conditionSummary(trip, 'delivery').lines).toEqual([
+  expect(summarizeCondition(trip, 'delivery').lines).toEqual([
     'New damage on 1 vehicle',
-    'Damage on 1 vehicle not inspected at loading',
+    'Damage on 1 vehicle; not inspected at loading',
     'No new damage on 1 vehicle',
     '2 vehicles not inspected',
   ]);
@@ -65,9 +65,9 @@ test('the summary accounts for every vehicle, those without a chassis number too
 
 test('other cargo is inspected as a whole', () => {
   const trip = withAll(makeTrip(), ['loading', 'load'], ['delivery', 'load', { kind: 'short' }]);
-  expect(conditionSummary(makeTrip(), 'loading').lines).toEqual(['Not inspected']);
-  expect(conditionSummary(trip, 'loading').lines).toEqual(['In order']);
-  expect(conditionSummary(trip, 'delivery').lines).toEqual(['New: Short']);
+  expect(summarizeCondition(makeTrip(), 'loading').lines).toEqual(['Not inspected']);
+  expect(summarizeCondition(trip, 'loading').lines).toEqual(['In order']);
+  expect(summarizeCondition(trip, 'delivery').lines).toEqual(['New: Short']);
 });
 
 test.each([
@@ -77,5 +77,26 @@ test.each([
   ['PALLET', 0, 'Pallets counted: 0'],
 ])('a %s reading of %s is on the record', (category, reading, line) => {
   const trip = withEnd(makeTrip({ category }), 'delivery', { reading });
-  expect(conditionSummary(trip, 'delivery').lines).toContain(line);
+  expect(summarizeCondition(trip, 'delivery').lines).toContain(line);
+});
+
+test('only the lines that report damage are warnings', () => {
+  const trip = withAll(makeTrip(cars(3)), ['loading', A, SCRATCH], ['loading', B]);
+  expect(summarizeCondition(trip, 'loading').warningLines).toEqual(['Damage on 1 vehicle']);
+});
+
+test.each([
+  ['CONTAINER', true, true, []],
+  ['CONTAINER', true, false, ['Seal broken since loading']],
+  ['CONTAINER', null, false, ['Seal found broken']],
+  ['CONTAINER', true, null, []],
+  ['PALLET', 32, 32, []],
+  ['PALLET', 33, 31, ['2 pallets fewer than at loading']],
+  ['PALLET', null, 34, ['1 pallet more than the 33 stated']],
+  ['FOOD', -18, -17, []],
+])('%s readings %s then %s give the warnings %j', (category, atLoading, atDelivery, expected) => {
+  const trip = makeTrip({ category, categoryData: { palletCount: 33 } });
+  trip.handover.loading.reading = atLoading;
+  trip.handover.delivery.reading = atDelivery;
+  expect(summarizeCondition(trip, 'delivery').warningLines).toEqual(expected);
 });

@@ -1,5 +1,5 @@
-import { withChecks, withEnd } from '../../src/rules/handover';
-import { changesSinceSigning, factsToSign } from '../../src/rules/signedFacts';
+import { handoverAfterEdit, withChecks, withEnd } from '../../src/rules/handover';
+import { changesSinceSigning, factsToSign, isConditionSigned } from '../../src/rules/signedFacts';
 import { cars, chassisNumber, inspected, makeTrip, tripValues } from '../support/trips';
 
 const [A, B, C] = [1, 2, 3].map(chassisNumber);
@@ -55,7 +55,7 @@ describe.each(['loading', 'delivery'])('after signing at %s', (end) => {
       'a deleted photo',
       without('departure'),
       'Departure photo',
-      'Added 29 Mar 2027, 08:05',
+      'Added 29 Mar 2027, 08:05 UTC+03:00',
       'Deleted',
     ],
   ])('%s shows the signed value beside the present one', (_, edit, label, was, now) => {
@@ -88,4 +88,32 @@ test('a measurement that is taken after signing is a change', () => {
 
 test('a trip that nobody signed has no changes', () => {
   expect(changesSinceSigning(checked, 'delivery')).toEqual([]);
+});
+
+/** `previousNumbers` maps each chassis number of the edited trip to its number in `trip`. */
+function editChassisNumbers(previousNumbers) {
+  const categoryData = { ...trip.categoryData, chassisNumbers: Object.keys(previousNumbers) };
+  const editedTrip = { ...trip, categoryData };
+  return { ...editedTrip, handover: handoverAfterEdit(trip, editedTrip, previousNumbers) };
+}
+
+test('correcting the number of a marked vehicle does not report its marks as changed', () => {
+  expect(changesSinceSigning(editChassisNumbers({ [C]: A, [B]: B }), 'delivery')).toEqual([
+    { label: 'Chassis number', signed: A, now: C },
+  ]);
+});
+
+test('swapping two signed numbers reports the mark as moved', () => {
+  expect(changesSinceSigning(editChassisNumbers({ [B]: A, [A]: B }), 'delivery')).toEqual([
+    { label: `Condition at loading, ${A}`, signed: 'Dent, roof', now: 'Inspected, no marks' },
+    { label: `Condition at loading, ${B}`, signed: 'Inspected, no marks', now: 'Dent, roof' },
+  ]);
+});
+
+test.each([
+  ['loading', 'loading', true],
+  ['loading', 'delivery', false],
+  ['delivery', 'loading', true],
+])('a signature at %s covers the condition at %s: %s', (signedEnd, end, expected) => {
+  expect(isConditionSigned(signed(checked, signedEnd), end)).toBe(expected);
 });

@@ -116,3 +116,13 @@ test('a new signature replaces the old, and is the later one with the clock set 
   expect(Date.parse(second.signedAt)).toBeGreaterThan(Date.parse(first.signedAt));
   expect(services.handles.keptPaths()).toEqual([second.imagePath]);
 });
+
+test('recording "No damage" again after Undo keeps the signed inspection time', async () => {
+  await store.dispatch(recordNoDamage(id, 'loading', [B]));
+  const signedCheck = trip().handover.loading.checks[B];
+  await signTrip(store, id);
+  moveClock(2 * DAY);
+  await store.dispatch(undoNoDamage(id, 'loading', B));
+  await store.dispatch(recordNoDamage(id, 'loading', [B]));
+  expect(trip().handover.loading.checks[B]).toEqual(signedCheck);
+});

@@ -1,8 +1,9 @@
 import { NOTHING } from '../../rules/distances';
+import { showZonedMoment } from '../../rules/moments';
 import { tripFields } from '../../rules/tripForm';
 import { cargoFacts, distanceFacts, paperworkFacts, STATUSES } from '../../rules/trips';
 import { palette } from '../../theme';
-import { figures, showZonedMoment } from '../frame';
+import { figures } from '../frame';
 import { markup, typed } from '../markup';
 import { linesOf } from '../measure';
 import { PAGE, TYPE } from '../page';

@@ -1,10 +1,10 @@
 import { GROUPS, SOURCES } from '../../rules/attachments';
 import { showMark } from '../../rules/condition';
 import { WHOLE_LOAD } from '../../rules/handover';
+import { showZonedMoment } from '../../rules/moments';
 import { showMoney } from '../../rules/money';
 import { palette } from '../../theme';
 import { showExpenses } from '../expenses';
-import { showZonedMoment } from '../frame';
 import { markup, typed } from '../markup';
 import { heightOf } from '../measure';
 import { PAGE, TYPE } from '../page';

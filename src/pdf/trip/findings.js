@@ -1,7 +1,8 @@
 import { CATEGORIES } from '../../rules/categories';
-import { conditionSummary, NOT_INSPECTED, readingAt } from '../../rules/condition';
+import { summarizeCondition, NOT_INSPECTED, readingAt } from '../../rules/condition';
 import { ENDS, hasCondition } from '../../rules/handover';
-import { showZonedMoment } from '../frame';
+import { showZonedMoment } from '../../rules/moments';
+import { palette } from '../../theme';
 import { markup } from '../markup';
 import { PAGE } from '../page';
 import { beside, section } from './layout';
@@ -10,16 +11,17 @@ import { markLine } from './marks';
 // The condition of the cargo, as page one tells it.
 
 export const FINDING_STYLES = markup`
+  .warning { padding-left: 6px; border-left: 3px solid; color: ${palette.orange}; }
   .damage { display: flex; }
   .damage > b { flex: none; width: 160px; padding-top: 2px; }
   .damage > div { display: flex; flex-wrap: wrap; column-gap: ${PAGE.gap}px; }`;
 
 function endCard(trip, end, details) {
-  const { lines } = conditionSummary(trip, end);
+  const { lines, warningLines } = summarizeCondition(trip, end);
   const untaken = trip.handover[end].reading === null && readingAt(trip, end);
   return markup`<div class="card">
     <h3>${ENDS[end].title}</h3>
-    ${lines.map((line) => markup`<p><b>${line}</b></p>`)}
+    ${lines.map((line) => markup`<p class="${warningLines.includes(line) && 'warning'}"><b>${line}</b></p>`)}
     ${untaken && markup`<p>${untaken.label}: ${untaken.value}</p>`}
     ${details}
   </div>`;

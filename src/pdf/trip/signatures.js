@@ -1,6 +1,6 @@
 import { ENDS, UNSIGNED_REASONS } from '../../rules/handover';
+import { showZonedMoment } from '../../rules/moments';
 import { palette } from '../../theme';
-import { showZonedMoment } from '../frame';
 import { markup, typed } from '../markup';
 import { absent, beside, prose, wholeSection } from './layout';
 

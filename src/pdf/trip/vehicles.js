@@ -1,9 +1,9 @@
 import { CATEGORIES } from '../../rules/categories';
 import { marksShownAt, NOT_INSPECTED } from '../../rules/condition';
 import { ENDS, hasCondition, hasMarks } from '../../rules/handover';
+import { showZonedMoment } from '../../rules/moments';
 import { OUTLINE, placeMarks } from '../../rules/vehicleOutline';
 import { palette } from '../../theme';
-import { showZonedMoment } from '../frame';
 import { markup } from '../markup';
 import { heightOf } from '../measure';
 import { cutPages, PAGE, stacked, TYPE } from '../page';
