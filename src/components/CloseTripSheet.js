@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useDistanceCheck } from '../hooks/useDistanceCheck';
-import { minuteAt } from '../rules/moments';
+import { usePrompts } from '../hooks/usePrompts';
+import { buildEndTimeQuestion, isDefaultEndTimeUnlikely } from '../rules/endTime';
+import { minuteAt, showMoment } from '../rules/moments';
 import { closeSchema, tripFields } from '../rules/tripForm';
 import { showRoute } from '../rules/trips';
 import { selectUnit } from '../store/selectors';
@@ -16,10 +18,22 @@ export default function CloseTripSheet({ trip, onClosed, onClose }) {
   const unit = useSelector(selectUnit);
   const [record] = useState(() => ({ endAt: minuteAt(Date.now()) }));
   const acceptsDistance = useDistanceCheck();
-  const { startKm, endKm, endAt } = tripFields(unit);
+  const { confirm } = usePrompts();
+  const { startKm, startAt, endKm, endAt } = tripFields(unit);
+  const startFacts = [
+    { label: startAt.label, value: showMoment(trip.startAt) },
+    { label: startKm.label, value: startKm.show(trip.startKm) },
+  ];
+
+  async function confirmEndTime(endTime) {
+    const isDefault = endTime === record.endAt;
+    if (!isDefault || !isDefaultEndTimeUnlikely(trip, Date.now())) return true;
+    return confirm(buildEndTimeQuestion(trip, endTime));
+  }
 
   async function save(end) {
     if (!(await acceptsDistance({ ...trip, ...end }))) return false;
+    if (!(await confirmEndTime(end.endAt))) return false;
     await dispatch(closeTrip(trip.id, end));
     onClosed?.();
     return true;
@@ -33,7 +47,7 @@ export default function CloseTripSheet({ trip, onClosed, onClose }) {
           <Words look="note" numberOfLines={2}>
             {trip.plateText} · {showRoute(trip)}
           </Words>
-          <FactList facts={[{ label: startKm.label, value: startKm.show(trip.startKm) }]} />
+          <FactList facts={startFacts} />
         </>
       }
       fields={[endKm, endAt]}

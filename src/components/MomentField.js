@@ -13,7 +13,7 @@ export default function MomentField({ ref, field, dayOnly, value, error, onChang
         onChange: (clock) => onChange(withClock(value, clock)),
       };
   return (
-    <Field ref={ref} label={field.label} error={error}>
+    <Field ref={ref} label={field.label} error={error} warning={field.warn?.(value)}>
       <MomentBox label={field.label} {...picker} />
     </Field>
   );

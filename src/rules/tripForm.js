@@ -1,4 +1,5 @@
 import { CATEGORIES } from './categories';
+import { getFutureEndWarning } from './endTime';
 import { choiceField, momentField, notesField, optionsOf, textField, wholeField } from './fields';
 import { inputsOf, readFields, schemaFrom } from './forms';
 import { LIMITS } from './limits';
@@ -34,7 +35,11 @@ export function tripFields(unit) {
     distance('plannedKm', 'Planned', '300', false),
     textField({ name: 'client', label: 'Client', suggested: true }),
     distance('endKm', 'End', '120830', true),
-    momentField({ name: 'endAt', label: 'End time' }),
+    momentField({
+      name: 'endAt',
+      label: 'End time',
+      warn: (endAt) => getFutureEndWarning(endAt, Date.now()),
+    }),
     textField({ name: 'waybillNo', label: 'Waybill number', keyboard: 'code' }),
     notesField({ name: 'notes', label: 'Notes' }),
   ];
