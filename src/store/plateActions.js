@@ -1,14 +1,25 @@
 import { momentAt } from '../rules/moments';
 import { duplicatePlateError } from '../rules/plates';
 import { Refusal } from '../rules/refusal';
+import { touched } from './changeTrip';
 import { commit } from './commit';
 import { formerPlateId } from './queries/plateHistory';
 import { demand } from './selectors';
 import { plateDeleted, plateSaved } from './slices/plates';
+import { tripsSaved } from './slices/trips';
 
-/** Adds a plate, or edits the one with this `id`. Resolves with the saved plate. */
+const getCorrectedTrips = (pages, { id, plate }) =>
+  pages
+    .flat()
+    .filter((trip) => trip.plateId === id && trip.plateText !== plate)
+    .map((trip) => touched({ ...trip, plateText: plate }));
+
+/**
+ * Adds a plate, or edits the one with `id`, and resolves with the saved plate. With
+ * `correctTrips`, the `plateText` snapshot of its trips is overwritten in the same transaction.
+ */
 export const savePlate =
-  ({ id, ...fields }) =>
+  ({ id, ...fields }, { correctTrips = false } = {}) =>
   async (dispatch, _getState, { newId }) => {
     let saved;
     await dispatch(
@@ -22,7 +33,8 @@ export const savePlate =
           createdAt: momentAt(Date.now()),
         };
         saved = { ...base, ...fields };
-        return plateSaved(saved);
+        if (!correctTrips) return plateSaved(saved);
+        return [plateSaved(saved), tripsSaved(getCorrectedTrips(state.pages, saved))];
       }),
     );
     return saved;

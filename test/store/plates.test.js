@@ -1,6 +1,6 @@
 import { plateRecord } from '../../src/rules/records';
 import { deletePlate, savePlate } from '../../src/store/plateActions';
-import { openPhone, startTrip, tripIn } from '../support/stores';
+import { launchStore, openPhone, startTrip, tripIn } from '../support/stores';
 import { PLATE } from '../support/trips';
 
 const add = (store, plate, isDefault = false) =>
@@ -36,4 +36,16 @@ test('a deleted plate that is added again has its trips back', async () => {
   const id = await startTrip(store);
   await store.dispatch(deletePlate(PLATE.id));
   expect((await add(store, 'AB 12 CD')).id).toBe(tripIn(store, id).plateId);
+});
+
+test("correctTrips stores the new text on that plate's trips only", async () => {
+  const { store, services } = await openPhone();
+  const otherPlate = await add(store, 'ZZ99');
+  const ownTripId = await startTrip(store);
+  const otherTripId = await startTrip(store, { plateId: otherPlate.id });
+  await store.dispatch(savePlate({ ...PLATE, plate: 'AB17CD' }, { correctTrips: true }));
+
+  const relaunchedStore = await launchStore(services);
+  expect(tripIn(relaunchedStore, ownTripId).plateText).toBe('AB17CD');
+  expect(tripIn(relaunchedStore, otherTripId).plateText).toBe('ZZ99');
 });

@@ -2,10 +2,11 @@ import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { plateDeleted, plateSaved } from './plates';
 import { settingsChanged } from './settings';
 import { logbookReplaced } from './shared';
-import { tripDeleted, tripSaved } from './trips';
+import { tripDeleted, tripSaved, tripsSaved } from './trips';
 
 const changesLogbook = isAnyOf(
   tripSaved,
+  tripsSaved,
   tripDeleted,
   plateSaved,
   plateDeleted,
