@@ -21,7 +21,7 @@ export default function SubscriptionPanel() {
 
   const facts = [
     { label: 'Plan', value: PLANS[tier] },
-    isFree && { label: 'Trips', value: `${trips} of ${FEATURES.trips.free}` },
+    isFree && { label: 'Trips', value: `${trips} (limit ${FEATURES.trips.free})` },
     !isFree &&
       expiresAt && {
         label: tier === 'trial' ? 'Ends' : 'Paid until',

@@ -5,7 +5,7 @@ export const FREE_ENTITLEMENT = { tier: 'free', expiresAt: null, trialUsed: fals
 
 /** How many of each thing the free tier allows, and what the Pro sheet says past that. */
 export const FEATURES = {
-  trips: { free: 5, reason: 'The free plan holds 5 trips. Go Pro for more, or delete one.' },
+  trips: { free: 5, reason: 'The free plan holds 5 trips.' },
   plates: { free: 2, reason: 'The free plan holds 2 plates.' },
   files: { free: 1, reason: 'The free plan holds 1 file in each group.' },
   signature: { free: 0, reason: 'Signatures are part of Pro.' },
@@ -26,6 +26,11 @@ export class ProNeeded extends Refusal {
 /** A trial ends by the clock. A paid tier holds until the store says otherwise. */
 export const tierAt = ({ tier, expiresAt }, now) =>
   tier === 'trial' && !(now < timeOf(expiresAt)) ? 'free' : tier;
+
+const TRIAL_REMINDER_MS = 3 * 24 * 60 * 60 * 1000;
+
+export const isTrialEndingSoon = (entitlement, now) =>
+  tierAt(entitlement, now) === 'trial' && timeOf(entitlement.expiresAt) - now <= TRIAL_REMINDER_MS;
 
 /** How many more of `feature` the tier allows, when `used` exist. */
 export const roomFor = (tier, feature, used = 0) =>

@@ -12,6 +12,7 @@ import ProgressNote from '../components/ProgressNote';
 import RangeChooser from '../components/RangeChooser';
 import SafetyCallouts from '../components/SafetyCallouts';
 import TotalsTiles from '../components/TotalsTiles';
+import TrialReminder from '../components/TrialReminder';
 import WeeklyCharts from '../components/WeeklyCharts';
 import { useDashboardRange } from '../hooks/useDashboardRange';
 import { useFrame } from '../hooks/useFrame';
@@ -19,7 +20,13 @@ import { useNewTrip, useOpenScreen } from '../hooks/useOpenScreen';
 import { useTransfers } from '../hooks/useTransfers';
 import { totalsOf } from '../rules/totals';
 import { tripsEndedIn } from '../store/queries/overview';
-import { selectActiveTrips, selectPages, selectTripCount, selectUnit } from '../store/selectors';
+import {
+  selectActiveTrips,
+  selectPages,
+  selectSettings,
+  selectTripCount,
+  selectUnit,
+} from '../store/selectors';
 
 export default function DashboardScreen({ navigation }) {
   const pages = useSelector(selectPages);
@@ -33,6 +40,8 @@ export default function DashboardScreen({ navigation }) {
   const transfers = useTransfers();
   const newTrip = useNewTrip();
   const openReports = useOpenScreen('Reports', 'reports');
+  const { rangeMode } = useSelector(selectSettings);
+  const reportParams = rangeMode === 'lastMonth' ? { anchor: range.to } : undefined;
   const openStatistics = useOpenScreen('Statistics', 'statistics');
 
   return (
@@ -53,6 +62,7 @@ export default function DashboardScreen({ navigation }) {
         <DraftOffers onResume={(tripId) => navigation.navigate('TripForm', { tripId })} />
       )}
       <SafetyCallouts transfers={transfers} />
+      <TrialReminder />
       <RangeChooser range={range} />
       <TotalsTiles totals={totals} unit={unit} />
       {isEmpty ? (
@@ -71,7 +81,11 @@ export default function DashboardScreen({ navigation }) {
             <WeeklyCharts key={`${range.from} ${range.to}`} trips={trips} range={range} />
           </ProGate>
           <MenuPanel>
-            <MenuRow icon="document-text-outline" title="Reports" onPress={openReports} />
+            <MenuRow
+              icon="document-text-outline"
+              title="Reports"
+              onPress={() => openReports(reportParams)}
+            />
             <MenuRow
               icon="stats-chart-outline"
               title="Detailed statistics"

@@ -21,12 +21,13 @@ import { shareReportCsv, shareReportPdf } from '../store/documentActions';
 import { reportOf } from '../store/queries/report';
 import { selectIsPro, selectPages, selectUnit } from '../store/selectors';
 
-export default function ReportsScreen({ navigation }) {
+export default function ReportsScreen({ navigation, route }) {
   const pages = useSelector(selectPages);
   const unit = useSelector(selectUnit);
+  const today = useToday();
   const [choices, setChoices] = useState({
     period: 'monthly',
-    anchor: useToday(),
+    anchor: route.params?.anchor ?? today,
     client: null,
     plate: null,
   });
