@@ -42,7 +42,7 @@ export default function AttachmentTiles({ trip, onOpen }) {
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: {
-    flexBasis: '45%',
+    minWidth: '45%',
     flexGrow: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',

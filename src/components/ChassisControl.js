@@ -33,7 +33,7 @@ export default function ChassisControl({
 
   function add(text) {
     const { added, problems, skipped: words } = readChassisList(text, listed);
-    setSkipped(words);
+    if (words.length > 0 || problems.length === 0) setSkipped(words);
     setRows([...rows, ...added.map((number) => ({ number, was: null }))], {
       pending: problems.map((problem) => problem.text).join('\n'),
       refusal: [...new Set(problems.map((problem) => problem.error))].join('\n'),

@@ -7,6 +7,7 @@ import FormField, { pathOf } from './FormField';
 import Panel from './Panel';
 import RouteFields, { ROUTE_FIELDS } from './RouteFields';
 import TruckFields from './TruckFields';
+import Words from './Words';
 
 /** The trip form's cards. The ref's `showFirstError` moves to the topmost field with an error. */
 export default function TripFields({ ref, form, unit, completed, tripId, trip, offersRoutes }) {
@@ -17,12 +18,12 @@ export default function TripFields({ ref, form, unit, completed, tripId, trip, o
     ...field,
     path: `cargo.${field.name}`,
   }));
-  const paperwork = [fields.waybillNo, fields.notes];
   const order = [
     fields.plateId,
     ...ROUTE_FIELDS.flatMap((name) => fields[name] ?? []),
     ...cargo,
-    ...paperwork,
+    fields.waybillNo,
+    fields.notes,
   ];
 
   useImperativeHandle(ref, () => ({
@@ -42,9 +43,13 @@ export default function TripFields({ ref, form, unit, completed, tripId, trip, o
       />
       <CargoFields key={category} form={form} fields={cargo} order={order} trip={trip} />
       <Panel>
-        {paperwork.map((field) => (
-          <FormField key={field.name} form={form} field={field} order={order} />
-        ))}
+        <FormField form={form} field={fields.waybillNo} order={order} />
+        <FormField
+          form={form}
+          field={fields.notes}
+          order={order}
+          extras={<Words look="note">Printed on the trip PDF, so your client can read them.</Words>}
+        />
       </Panel>
     </>
   );

@@ -19,9 +19,10 @@ const placesOf = (currency) => (THREE_DECIMALS.includes(currency) ? 3 : 2);
 
 export function parseCurrency(text) {
   const value = asCode(text);
-  return CURRENCIES.has(value)
-    ? { value }
-    : { error: 'Currency must be a three-letter code, such as EUR.' };
+  if (CURRENCIES.has(value)) return { value };
+  if (/^[A-Z]{3}$/.test(value))
+    return { error: `${value} isn't a known currency. Check its letters.` };
+  return { error: 'Currency must be a three-letter code, such as EUR.' };
 }
 
 /** The value is a decimal string, such as '12.50', so that it is stored exactly. */

@@ -19,5 +19,9 @@ test('amounts are summed exactly, for each currency on its own', () => {
 
 test('a currency is an ISO code', () => {
   expect(parseCurrency(' pln')).toEqual({ value: 'PLN' });
-  for (const typed of ['€', 'EURO', 'ERU']) expect(parseCurrency(typed).error).toMatch(/code/);
+  for (const typed of ['€', 'EURO']) expect(parseCurrency(typed).error).toMatch(/code/);
+});
+
+test('an unknown three-letter currency is named in the error', () => {
+  expect(parseCurrency('eru').error).toBe("ERU isn't a known currency. Check its letters.");
 });
