@@ -37,14 +37,15 @@ export function useTransfers() {
       if (!inspected) return;
       const { text, isEmpty } = describeTransfer(inspected.summary);
       const message = `${text}\n\nNothing on this phone is deleted.`;
-      if (isEmpty) report('Nothing to import', inspected.summary);
-      if (
-        isEmpty ||
-        !(await confirm({ title: 'Import this logbook?', message, action: 'Import' }))
-      ) {
+      try {
+        if (isEmpty) {
+          report('Nothing to import', inspected.summary);
+        } else if (await confirm({ title: 'Import this logbook?', message, action: 'Import' })) {
+          report('Logbook imported', await dispatch(applyImport(inspected, options)));
+        }
+      } finally {
+        // Retry opens the picker again, so its cached copy is deleted after a failure too.
         await dispatch(cancelImport(inspected));
-      } else {
-        report('Logbook imported', await dispatch(applyImport(inspected, options)));
       }
     }),
   };
