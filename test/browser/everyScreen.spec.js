@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { enlargeText, findMisfits } from './support/looks';
 import { expect, test } from './support/test';
 import { TOURS } from './support/tours';
@@ -10,8 +10,8 @@ const DEVICES = [
   { name: '820', viewport: { width: 820, height: 1180 } },
 ];
 
-// With PICTURES set to a folder, every stop is also saved there, to be looked at.
-const { PICTURES } = process.env;
+// When set, a screenshot of every checked state is written to this directory.
+const SCREENSHOT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY;
 
 for (const { name: device, viewport, audited, largeText } of DEVICES) {
   test.describe(`at ${device}`, () => {
@@ -35,9 +35,11 @@ for (const { name: device, viewport, audited, largeText } of DEVICES) {
               )
               .toEqual([]);
           }
-          if (PICTURES) {
+          if (SCREENSHOT_DIRECTORY) {
             await page.waitForTimeout(300);
-            await page.screenshot({ path: `${PICTURES}/${device}/${name}-${place}.png` });
+            await page.screenshot({
+              path: `${SCREENSHOT_DIRECTORY}/${device}/${name}-${place}.png`,
+            });
           }
         });
       });

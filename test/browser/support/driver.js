@@ -43,7 +43,9 @@ export function createDriver(page) {
       );
     },
 
-    async open({ pro = false } = {}) {
+    /** Loads the app with empty storage. `systemTime` sets the page's clock. */
+    async open({ pro = false, systemTime } = {}) {
+      if (systemTime) await page.clock.setSystemTime(systemTime);
       if (pro) {
         await page.addInitScript((key) => {
           const account = JSON.stringify({ tier: 'pro', expiresAt: null, trialUsed: true });
@@ -86,6 +88,13 @@ export function createDriver(page) {
         bytes: await fs.readFile(await download.path()),
       };
     },
+
+    /** Resolves with the natural size of the `image` locator as 'width×height'. */
+    getImageSize: (image) =>
+      image.evaluate(async (element) => {
+        await element.decode();
+        return `${element.naturalWidth}×${element.naturalHeight}`;
+      }),
 
     /** Drags through points given as fractions of the target's size. */
     async drag(target, points) {

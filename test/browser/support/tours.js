@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { picture } from './files';
-import { finishSigning, loadSample, scribble, startTrip } from './steps';
+import { enableLock, finishSigning, loadSample, scribble, startTrip } from './steps';
 
 // Between them, these walks reach every screen, sheet and state. Each calls `stop(name)` there.
 
@@ -124,7 +124,7 @@ async function handover(app, stop) {
     ['loading', 'Bonnet', 'Scratch'],
     ['delivery', 'Right rear door', 'Dent'],
   ]) {
-    if (end === 'delivery') await app.tap('Done');
+    if (end === 'delivery') await app.tap('Back');
     await app.tap(`Condition at ${end}`);
     await stop(`condition-${end}`);
     await app.tap(app.button('Mark damage').first());
@@ -162,7 +162,7 @@ async function handover(app, stop) {
 
 async function office(app, stop) {
   await app.open({ pro: true });
-  await loadSample(app, 500);
+  await loadSample(app, 5000);
   await app.choose('Last month');
   await stop('dashboard');
   await app.role('img', /^Deviation by week/).scrollIntoViewIfNeeded();
@@ -207,9 +207,7 @@ async function safety(app, stop) {
   await expect(app.sheet('Backup restored')).toBeVisible();
   await stop('restored');
   await app.submit('Done');
-  await app.toggle('Biometric lock');
-  await app.tap('Approve');
-  await expect(app.role('switch', 'Biometric lock')).toBeChecked();
+  await enableLock(app);
   await app.setFaults({ records: 'fail' });
   await app.page.reload();
   await app.tap('Deny');
