@@ -36,6 +36,7 @@ export default function BackupPanel({ transfers }) {
   const isPro = useSelector(selectIsPro);
   const { notify } = usePrompts();
   const { run } = useTask();
+  const isTransferring = Boolean(transfers.underWay);
   const when = (moment) => (moment ? showMoment(moment) : 'Never');
 
   const cloud = backupStore
@@ -62,10 +63,25 @@ export default function BackupPanel({ transfers }) {
     >
       {backupStore && <MenuRow icon="cloud-upload-outline" title="Back up now" onPress={backUp} />}
       {backupStore && (
-        <MenuRow icon="cloud-download-outline" title="Restore backup" onPress={transfers.restore} />
+        <MenuRow
+          icon="cloud-download-outline"
+          title="Restore backup"
+          disabled={isTransferring}
+          onPress={transfers.restore}
+        />
       )}
-      <MenuRow icon="share-outline" title="Export logbook" onPress={transfers.exportAll} />
-      <MenuRow icon="download-outline" title="Import logbook" onPress={transfers.importAll} />
+      <MenuRow
+        icon="share-outline"
+        title="Export logbook"
+        disabled={isTransferring}
+        onPress={transfers.exportAll}
+      />
+      <MenuRow
+        icon="download-outline"
+        title="Import logbook"
+        disabled={isTransferring}
+        onPress={transfers.importAll}
+      />
     </MenuPanel>
   );
 }

@@ -68,9 +68,14 @@ export default function ReportsScreen({ navigation, route }) {
         <ActionButton
           title="Export CSV"
           look="outlined"
+          disabled={busy}
           onPress={() => share(shareReportCsv, { report })}
         />
-        <ActionButton title="Generate PDF" onPress={() => share(shareReportPdf, { report })} />
+        <ActionButton
+          title="Generate PDF"
+          disabled={busy}
+          onPress={() => share(shareReportPdf, { report })}
+        />
       </SideBySide>
     </>
   );
