@@ -22,7 +22,7 @@ export const visible = (text) => text.replace(INVISIBLE, '').normalize('NFC');
 /** One line, with single spaces and none at its ends. */
 export const tidy = (text) => visible(text).replace(/\s+/g, ' ').trim();
 
-export const withoutGaps = (text) => text.replace(/[ \u00a0\-\u2010-\u2015\u2212]/g, '');
+const withoutGaps = (text) => text.replace(/[ \u00a0\-\u2010-\u2015\u2212]/g, '');
 
 /** A chassis, container or UN number as it is stored. */
 export const asCode = (text) => withoutGaps(tidy(text)).toUpperCase();

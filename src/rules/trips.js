@@ -32,7 +32,7 @@ export const vehiclesOf = (trip) =>
 export const cargoOf = (trip) => ({ ...trip.categoryData, vehiclesCount: vehiclesOf(trip) });
 
 /** Such as '9 vehicles', or null when nothing was said about the cargo. */
-export const cargoHeadline = (trip) => CATEGORIES[trip.category].headline(cargoOf(trip));
+const cargoHeadline = (trip) => CATEGORIES[trip.category].headline(cargoOf(trip));
 
 /** Such as 'Automotive · 9 vehicles'. */
 export const showCargo = (trip) =>
