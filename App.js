@@ -1,5 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider, useTheme } from 'react-native-paper';
@@ -10,13 +10,16 @@ import Gate from './src/navigation/Gate';
 import { createStore } from './src/store/createStore';
 import { palette, paperLook } from './src/theme';
 
+// Android remounts the root component when it recreates the activity, while thunks of the previous
+// mount may still be running. Two stores on one database would overwrite each other's writes.
+const getStore = weakMapMemoize(createStore);
+
 /** The entry file hands in the `services`, and any `children` to draw above the app. */
 export default function App({ services, children }) {
-  const [store] = useState(() => createStore(services));
   return (
     <GestureHandlerRootView style={styles.app}>
       <SafeAreaProvider>
-        <Provider store={store}>
+        <Provider store={getStore(services)}>
           <ServicesContext value={services}>
             <ThemeProvider theme={useTheme(paperLook)}>
               <StatusBar style="dark" />

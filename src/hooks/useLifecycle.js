@@ -36,6 +36,8 @@ export function useLifecycle() {
   const ready = useSelector((state) => state.session.status === 'ready');
 
   useEffect(() => {
+    // A recreated Android activity can report 'active' before the listeners below are added.
+    dispatch(lockIfAwayTooLong());
     dispatch(launch());
     // iOS is only 'inactive' during Face ID, which must not count as leaving.
     const listeners = [

@@ -15,12 +15,15 @@ function region() {
   return { decimal: decimalSeparator === ',' ? ',' : '.', currency: currencyCode ?? null };
 }
 
+// On Android, garbage collection of any handle to a cached connection closes it for all handles.
+const openDatabase = () => openDatabaseAsync('haulnote.db', { useNewConnection: true });
+
 /** All that the app takes from the phone. An entry file may add `billing` and `backupStore`. */
 export const deviceServices = {
   newId: () => randomUUID(),
   region,
   splash,
-  records: { open: () => openDatabaseAsync('haulnote.db') },
+  records: { open: openDatabase },
   files,
   photos,
   pickers,

@@ -33,10 +33,15 @@ export const lock = {
   },
 
   /** Hides the app's picture in the app switcher. On Android that also stops screenshots. */
-  shield(on) {
+  async shield(on) {
     if (Platform.OS === 'ios') {
-      return on ? enableAppSwitcherProtectionAsync(FULL_BLUR) : disableAppSwitcherProtectionAsync();
+      await (on
+        ? enableAppSwitcherProtectionAsync(FULL_BLUR)
+        : disableAppSwitcherProtectionAsync());
+      return;
     }
-    return on ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+    // The library ignores a repeated prevent call, but a recreated activity needs the flag again.
+    await allowScreenCaptureAsync();
+    if (on) await preventScreenCaptureAsync();
   },
 };

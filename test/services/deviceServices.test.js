@@ -1,4 +1,5 @@
 import { getLocales } from 'expo-localization';
+import { openDatabaseAsync } from 'expo-sqlite';
 import { deviceServices } from '../../src/services/deviceServices';
 import { createMemoryServices } from '../support/memoryServices';
 
@@ -20,4 +21,9 @@ test.each([
 ])('a region with %p and %p reads as %j', (decimalSeparator, currencyCode, region) => {
   getLocales.mockReturnValue([{ decimalSeparator, currencyCode }]);
   expect(deviceServices.region()).toEqual(region);
+});
+
+test('records.open does not share a cached connection', () => {
+  deviceServices.records.open();
+  expect(openDatabaseAsync).toHaveBeenCalledWith('haulnote.db', { useNewConnection: true });
 });

@@ -23,11 +23,12 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-jest.mock('expo-screen-capture', () => ({
-  enableAppSwitcherProtectionAsync: async () => mockShields.add('blur'),
-  disableAppSwitcherProtectionAsync: async () => mockShields.delete('blur'),
-  preventScreenCaptureAsync: async () => mockShields.add('blank'),
-  allowScreenCaptureAsync: async () => mockShields.delete('blank'),
+// Only the native module is mocked, because the library's JavaScript deduplicates calls.
+jest.mock('../../node_modules/expo-screen-capture/build/ExpoScreenCapture', () => ({
+  enableAppSwitcherProtection: async () => mockShields.add('blur'),
+  disableAppSwitcherProtection: async () => mockShields.delete('blur'),
+  preventScreenCapture: async () => mockShields.add('blank'),
+  allowScreenCapture: async () => mockShields.delete('blank'),
 }));
 
 test('the flag is off until it is written', async () => {
@@ -74,4 +75,11 @@ test("the shield is this platform's own", async () => {
   expect([...mockShields]).toEqual([Platform.select({ ios: 'blur', android: 'blank' })]);
   await lock.shield(false);
   expect([...mockShields]).toEqual([]);
+});
+
+test('shield(true) protects a window that was created after an earlier call', async () => {
+  await lock.shield(true);
+  mockShields.clear();
+  await lock.shield(true);
+  expect(mockShields.size).toBe(1);
 });
