@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { useContext, useEffect, useId } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
 import { useBackButton } from '../hooks/useBackButton';
 import { useFrame } from '../hooks/useFrame';
 import CrashGuard from './CrashGuard';
@@ -21,22 +21,24 @@ export default function Overlay({ label, onClose, children }) {
     return raise(id);
   }, [focused, id, raise]);
 
+  // VoiceOver and TalkBack do not announce a view with the 'dialog' role when it appears.
+  useEffect(() => {
+    if (focused) AccessibilityInfo.announceForAccessibility(label);
+  }, [focused, label]);
+
   return (
     <Portal name={id}>
       <Unreachable
         key={id}
         role="dialog"
         aria-label={label}
-        when={covered}
+        when={covered || !focused}
+        invisible={!focused}
         onAccessibilityEscape={onClose}
-        style={[StyleSheet.absoluteFill, !focused && styles.hidden]}
+        style={StyleSheet.absoluteFill}
       >
         <CrashGuard onBack={onClose}>{children}</CrashGuard>
       </Unreachable>
     </Portal>
   );
 }
-
-const styles = StyleSheet.create({
-  hidden: { display: 'none' },
-});

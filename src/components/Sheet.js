@@ -1,4 +1,4 @@
-import { StyleSheet, KeyboardAvoidingView, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, radius, size, space } from '../theme';
 import GlyphButton from './GlyphButton';
@@ -17,11 +17,7 @@ export default function Sheet({ title, footer, onClose, children }) {
         onStartShouldSetResponder={() => true}
         onResponderRelease={() => onClose()}
       />
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.room, { paddingTop: insets.top + size.control }]}
-      >
+      <View style={[styles.room, { paddingTop: insets.top + size.control }]}>
         <Rise style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <View style={styles.head}>
             <Words look="title" level={1} maxFontSizeMultiplier={1.5} style={styles.title}>
@@ -32,7 +28,7 @@ export default function Sheet({ title, footer, onClose, children }) {
           <ScrollArea tabIndex={0}>{children}</ScrollArea>
           {footer && <View style={styles.footer}>{footer}</View>}
         </Rise>
-      </KeyboardAvoidingView>
+      </View>
     </Overlay>
   );
 }

@@ -16,7 +16,8 @@ export default function StoredImage({ path, label, thumbnail = false, style }) {
       {uri && (
         <Image
           source={{ uri }}
-          accessible
+          // A thumbnail inside a button would be a second TalkBack stop.
+          accessible={!thumbnail}
           accessibilityLabel={label}
           contentFit={thumbnail ? 'cover' : 'contain'}
           // Its disk cache would keep a copy of a photo after the photo is deleted.

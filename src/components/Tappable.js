@@ -1,11 +1,14 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import { size } from '../theme';
+
+// iOS has no accessibility trait for 'tab', so VoiceOver would read a tab as static text.
+const getPlatformRole = (role) => (role === 'tab' && Platform.OS === 'ios' ? 'button' : role);
 
 /** Anything that can be tapped: large enough for a thumb, and it shows that it was pressed. */
 export default function Tappable({ role = 'button', label, disabled, onPress, style, ...props }) {
   return (
     <Pressable
-      role={role}
+      role={getPlatformRole(role)}
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { inputStyle, palette, size, space, textStyles } from '../theme';
+import { MAX_FONT_SCALE } from './Words';
 
 const KEYBOARDS = {
   words: { autoCapitalize: 'words' },
@@ -12,10 +13,6 @@ const KEYBOARDS = {
   // No number pad on iOS has a minus.
   signed: { keyboardType: Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation' },
 };
-
-/** Nor does one have a return key, but 'done' puts a button above it. */
-const returnKeyFor = ({ keyboardType = '' }, hasNext) =>
-  hasNext && !(Platform.OS === 'ios' && keyboardType.endsWith('-pad')) ? 'next' : 'done';
 
 /** A text input in its frame, with anything `before` and `after` it. */
 export default function TextBox({
@@ -33,7 +30,8 @@ export default function TextBox({
     onFocusChange?.(has);
   };
   const returnKey = !props.multiline && {
-    returnKeyType: returnKeyFor(KEYBOARDS[keyboard], Boolean(onNext)),
+    // iOS number pads have no return key, so React Native shows this one in a toolbar.
+    returnKeyType: onNext ? 'next' : 'done',
     submitBehavior: onNext ? 'submit' : 'blurAndSubmit',
     onSubmitEditing: onNext,
   };
@@ -44,6 +42,7 @@ export default function TextBox({
         autoCorrect={false}
         autoComplete="off"
         aria-invalid={invalid}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={palette.outline}
         cursorColor={palette.green}
         style={[styles.input, props.multiline && styles.multiline]}

@@ -42,6 +42,7 @@ export default function TextControl({
       <TextBox
         ref={input}
         aria-label={field.label}
+        accessibilityHint={error}
         keyboard={field.keyboard}
         multiline={field.multiline}
         autoFocus={autoFocus}

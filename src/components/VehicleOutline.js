@@ -9,7 +9,7 @@ const DRAWN = Object.entries(PARTS).filter(([, part]) => part.path);
 /** A vehicle with its numbered marks. The marks and the parts are also listed in words. */
 export default function VehicleOutline({ marks, width, onPick }) {
   return (
-    <View role="img" aria-label="Vehicle outline" style={[styles.box, { width }]}>
+    <View accessible role="img" aria-label="Vehicle outline" style={[styles.box, { width }]}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${OUTLINE.width} ${OUTLINE.height}`}>
         {DRAWN.map(([name, { path, detail, shaded, transform }]) => {
           const onPress = onPick && (() => onPick(name));

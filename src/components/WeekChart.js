@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Rect } from 'react-native-svg';
 import { ticksFor } from '../rules/chartScale';
@@ -49,10 +49,18 @@ export default function WeekChart({ name, weeks, values, describe, children }) {
     );
   const plot = layOut(width, weeks, values);
   const pick = (index) => setPicked(Math.min(Math.max(index, 0), weeks.length - 1));
+  const getWeekLabel = (week) => `${weekText(week)}: ${describe(week)}`;
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(space.md)
     .onEnd(({ x }) => pick(Math.floor((x - plot.left) / plot.slot)));
+
+  function stepWeek(offset) {
+    const week = weeks[chosen + offset];
+    pick(chosen + offset);
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(getWeekLabel(week));
+  }
 
   return (
     <View>
@@ -60,7 +68,7 @@ export default function WeekChart({ name, weeks, values, describe, children }) {
         <View
           accessible
           role="img"
-          aria-label={`${name}. ${weeks.map((week) => `${weekText(week)}: ${describe(week)}`).join('. ')}`}
+          aria-label={`${name}. ${weeks.map(getWeekLabel).join('. ')}`}
           collapsable={false}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           style={styles.chart}
@@ -84,7 +92,7 @@ export default function WeekChart({ name, weeks, values, describe, children }) {
         noun={`week of ${name}`}
         atFirst={chosen === 0}
         atLast={chosen === weeks.length - 1}
-        onStep={(step) => pick(chosen + step)}
+        onStep={stepWeek}
       >
         <Words look="strong" style={styles.centred}>
           {describe(weeks[chosen])}

@@ -1,12 +1,16 @@
 import { Text } from 'react-native-paper';
 import { textStyles, tones } from '../theme';
 
+/** iOS scales text by up to 3.6, at which a fixed footer leaves no room for the content. */
+export const MAX_FONT_SCALE = 2;
+
 /** Text in one of the theme's looks. With a `level` it is a heading. */
 export default function Words({ look = 'body', tone, level, style, ...props }) {
   return (
     <Text
       role={level ? 'heading' : undefined}
       aria-level={level}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[textStyles[look], tone && { color: tones[tone].ink }, style]}
       {...props}
     />

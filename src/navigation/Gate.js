@@ -35,7 +35,7 @@ export default function Gate() {
   return (
     <>
       {opened && (
-        <Unreachable when={locked} style={locked && styles.hidden}>
+        <Unreachable when={locked} invisible={locked}>
           <CrashGuard>
             <PromptHost>
               {status === 'ready' ? <Screens /> : <RecoveryScreen status={status} />}
@@ -50,5 +50,4 @@ export default function Gate() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  hidden: { display: 'none' },
 });

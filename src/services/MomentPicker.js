@@ -56,5 +56,6 @@ export default function MomentPicker({ label, mode, value, valueText, onChange, 
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.7 },
-  wheels: { alignSelf: 'center' },
+  // The native view sets its own fixed width, which would overlap adjacent buttons.
+  wheels: { alignSelf: 'center', maxWidth: '100%' },
 });
