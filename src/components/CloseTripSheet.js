@@ -31,12 +31,13 @@ export default function CloseTripSheet({ trip, onClosed, onClose }) {
     return confirm(buildEndTimeQuestion(trip, endTime));
   }
 
-  async function save(end) {
-    if (!(await acceptsDistance({ ...trip, ...end }))) return false;
-    if (!(await confirmEndTime(end.endAt))) return false;
+  async function confirmEnd(end) {
+    return (await acceptsDistance({ ...trip, ...end })) && confirmEndTime(end.endAt);
+  }
+
+  async function saveEnd(end) {
     await dispatch(closeTrip(trip.id, end));
     onClosed?.();
-    return true;
   }
 
   return (
@@ -55,7 +56,8 @@ export default function CloseTripSheet({ trip, onClosed, onClose }) {
       schema={closeSchema(trip, unit)}
       action="Confirm"
       extras={(form) => ({ endKm: <LiveDistance form={form} field={endKm} trip={trip} /> })}
-      onSave={save}
+      confirmSave={confirmEnd}
+      onSave={saveEnd}
       onClose={onClose}
     />
   );

@@ -9,9 +9,9 @@ import FormField from './FormField';
 import Sheet from './Sheet';
 
 /**
- * Edits the `fields` of a `record`. It closes after `onSave(values)`, unless that resolves with
- * false. `intro` goes above the fields and `children` below them. `extras(form)` says what belongs
- * under each field, by name.
+ * Edits the `fields` of `record`, and closes after `onSave(values)` resolves. If the optional
+ * `confirmSave(values)` resolves with false, nothing is saved. `intro` renders above the fields and
+ * `children` below them. `extras(form)` maps a field name to the element under that field.
  */
 export default function FormSheet({
   title,
@@ -21,6 +21,7 @@ export default function FormSheet({
   schema = schemaOf(fields),
   action = 'Save',
   autoFocus = true,
+  confirmSave,
   onSave,
   onClose,
   extras,
@@ -33,7 +34,9 @@ export default function FormSheet({
   useWorkInProgress(true);
 
   const save = form.handleSubmit(async (values) => {
-    if ((await onSave(values)) !== false) onClose();
+    if (confirmSave && !(await confirmSave(values))) return;
+    await onSave(values);
+    onClose();
   });
 
   async function leave() {

@@ -89,8 +89,7 @@ describe('Signature', () => {
   });
 
   test('takes reservations in a sheet', async () => {
-    await launchOnTripDetail();
-    await pressButton('Capture signature');
+    await launchOnSignature();
     await pressButton('Reservations');
     await fillInputs({ Reservations: 'Seal was open' });
     await pressButton('Done');
