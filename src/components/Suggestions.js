@@ -1,14 +1,11 @@
-import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { suggest } from '../store/queries/suggestions';
 import { selectPages } from '../store/selectors';
 import Cluster from './Cluster';
 import Pill from './Pill';
 
-/** Values from earlier trips that match what is being typed. */
-export default function Suggestions({ fieldName, typed, onPick }) {
-  const pages = useSelector(selectPages);
-  const texts = useMemo(() => suggest(pages, fieldName, typed), [pages, fieldName, typed]);
+/** Renders the strings that `getSuggestions(pages)` returns as pills. */
+export default function Suggestions({ getSuggestions, onPick }) {
+  const texts = getSuggestions(useSelector(selectPages));
   if (!texts.length) return null;
   return (
     <Cluster>

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { VOCABULARIES } from '../store/queries/suggestions';
+import { suggest } from '../store/queries/suggestions';
 import Field from './Field';
 import Suggestions from './Suggestions';
 import TextBox from './TextBox';
@@ -14,6 +14,7 @@ export default function TextControl({
   onNext,
   autoFocus,
   extras,
+  getSuggestions = field.suggested && ((pages, query) => suggest(pages, field.name, query)),
 }) {
   const input = useRef(null);
   const [focused, setFocused] = useState(false);
@@ -32,8 +33,11 @@ export default function TextControl({
       onFocus={() => input.current.focus()}
       extras={
         <>
-          {typed === value && field.name in VOCABULARIES && (
-            <Suggestions fieldName={field.name} typed={value} onPick={onChange} />
+          {typed === value && getSuggestions && (
+            <Suggestions
+              getSuggestions={(pages) => getSuggestions(pages, value)}
+              onPick={onChange}
+            />
           )}
           {extras}
         </>

@@ -17,12 +17,14 @@ export const ENDS = {
     title: 'Condition at loading',
     signer: 'Sender',
     photos: 'departure',
+    pointField: 'loadingPoint',
   },
   delivery: {
     label: 'Delivery',
     title: 'Condition at delivery',
     signer: 'Recipient',
     photos: 'arrival',
+    pointField: 'deliveryPoint',
   },
 };
 

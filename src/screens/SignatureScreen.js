@@ -20,6 +20,7 @@ import { inputsOf, schemaOf } from '../rules/forms';
 import { ENDS, SIGNER_FIELDS } from '../rules/handover';
 import { factsToSign } from '../rules/signedFacts';
 import { saveSignature } from '../store/handoverActions';
+import { suggestSigners } from '../store/queries/signers';
 import { columnStyle, palette, space } from '../theme';
 
 const PAD_SHARE = 0.25;
@@ -87,7 +88,13 @@ export default function SignatureScreen({ navigation, route }) {
       </ScrollArea>
       <View style={styles.signing}>
         <FormField form={form} field={reservationsField} Control={ReservationsControl} />
-        <FormField form={form} field={nameField} />
+        <FormField
+          form={form}
+          field={nameField}
+          getSuggestions={(pages, query) =>
+            suggestSigners(pages, trip[ENDS[end].pointField], query)
+          }
+        />
         {/* The pad keeps its strokes while it gives its room to the keyboard. */}
         <View style={typing && styles.folded}>
           <SignaturePad

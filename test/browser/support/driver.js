@@ -36,7 +36,8 @@ export function createDriver(page) {
 
     /** Taps a sheet's button, and waits until that sheet has gone. */
     async submit(name) {
-      const title = await page.getByRole('dialog').getAttribute('aria-label');
+      const dialog = page.getByRole('dialog').filter({ has: app.button(name) });
+      const title = await dialog.getAttribute('aria-label');
       await app.tap(name, app.sheet(title));
       await expect(page.getByRole('dialog', { ...exact(title), includeHidden: true })).toHaveCount(
         0,
