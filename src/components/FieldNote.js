@@ -1,10 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { space, tones } from '../theme';
 import Glyph from './Glyph';
 import Words from './Words';
 
 /** The error, or else the warning, that goes under a control. */
 export default function FieldNote({ error, warning }) {
+  // iOS does not implement aria-live.
+  useAnnouncement(Platform.OS === 'ios' && (error || warning));
   if (!error && !warning) return null;
   const tone = error ? 'danger' : 'warning';
   return (

@@ -9,7 +9,8 @@ export default function MenuRow({ icon, title, hint, value, tone, trailing, ...p
   return (
     <Tappable
       label={title}
-      accessibilityHint={[value, hint].filter(Boolean).join('. ')}
+      accessibilityValue={{ text: value }}
+      accessibilityHint={hint}
       style={styles.row}
       {...props}
     >

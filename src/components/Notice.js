@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { columnStyle, palette, radius, size, space } from '../theme';
 import Glyph from './Glyph';
 import GlyphButton from './GlyphButton';
@@ -12,9 +13,9 @@ const SHOWN_MS = 3000;
 /** A toast, at the top, where no keyboard hides it. One that `failed` stays until it is closed. */
 export default function Notice({ message, failed, retry, onClose }) {
   const insets = useSafeAreaInsets();
+  useAnnouncement(message);
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
     const timer = failed ? undefined : setTimeout(onClose, SHOWN_MS);
     return () => clearTimeout(timer);
   }, [message, failed, onClose]);

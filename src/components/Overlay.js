@@ -1,6 +1,7 @@
 import { Portal } from '@gorhom/portal';
 import { useContext, useEffect, useId } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useBackButton } from '../hooks/useBackButton';
 import { useFrame } from '../hooks/useFrame';
 import CrashGuard from './CrashGuard';
@@ -22,9 +23,7 @@ export default function Overlay({ label, onClose, children }) {
   }, [focused, id, raise]);
 
   // VoiceOver and TalkBack do not announce a view with the 'dialog' role when it appears.
-  useEffect(() => {
-    if (focused) AccessibilityInfo.announceForAccessibility(label);
-  }, [focused, label]);
+  useAnnouncement(focused && label);
 
   return (
     <Portal name={id}>

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useServices } from '../hooks/useServices';
 import { messageOf } from '../hooks/useTask';
 import { askBilling } from '../store/entitlementActions';
@@ -31,6 +32,7 @@ export default function ProSheet({ reason, onAnswer }) {
   const isPro = useSelector(selectIsPro);
   const [asking, setAsking] = useState(null);
   const [problem, setProblem] = useState(null);
+  useAnnouncement(problem);
 
   useEffect(() => {
     if (isPro && !asking) onAnswer(true);

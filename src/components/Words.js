@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { textStyles, tones } from '../theme';
 
@@ -11,8 +12,13 @@ export default function Words({ look = 'body', tone, level, style, ...props }) {
       role={level ? 'heading' : undefined}
       aria-level={level}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[textStyles[look], tone && { color: tones[tone].ink }, style]}
+      style={[styles.text, textStyles[look], tone && { color: tones[tone].ink }, style]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Forces a word that is wider than its container, such as a chassis number, to break.
+  text: { maxWidth: '100%' },
+});

@@ -5,9 +5,13 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 import ActionButton from '../components/ActionButton';
 import Words from '../components/Words';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useBackButton } from '../hooks/useBackButton';
 import { unlock } from '../store/lockActions';
 import { columnStyle, palette, space } from '../theme';
+
+const VERIFICATION_FAILED_MESSAGE =
+  'Not verified. Try again with your face, fingerprint or passcode.';
 
 /** Also covers an app that is in the background and not yet `locked`, so that nothing flashes. */
 export default function LockScreen({ locked }) {
@@ -15,6 +19,7 @@ export default function LockScreen({ locked }) {
   const [refused, setRefused] = useState(false);
   const asking = useRef(false);
   useBackButton(locked, BackHandler.exitApp);
+  useAnnouncement(refused && VERIFICATION_FAILED_MESSAGE);
 
   const verify = useCallback(() => {
     if (asking.current) return;
@@ -45,7 +50,7 @@ export default function LockScreen({ locked }) {
           </Words>
           {refused && (
             <Words role="alert" tone="plain" style={styles.centred}>
-              Not verified. Try again with your face, fingerprint or passcode.
+              {VERIFICATION_FAILED_MESSAGE}
             </Words>
           )}
         </View>

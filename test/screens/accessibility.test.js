@@ -26,6 +26,20 @@ test('an invalid input exposes its error as a hint', async () => {
   expect(getInput('Loading point')).toHaveProp('accessibilityHint', 'Loading point is required.');
 });
 
+test('a field error is announced explicitly on iOS only', async () => {
+  await launchApp();
+  await openTab('New trip');
+  await pressButton('Save trip');
+  const announcements = AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+  expect(announcements.includes('Loading point is required.')).toBe(Platform.OS === 'ios');
+});
+
+test('a menu row exposes its value', async () => {
+  await launchApp();
+  await openTab('Settings');
+  expect(getButton('Distance unit')).toHaveAccessibilityValue({ text: 'km' });
+});
+
 test('a file tile contains no nested accessible element', async () => {
   const { handles } = await launchOnTripDetail();
   await pressButton('Departure, 0 files');
