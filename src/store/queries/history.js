@@ -6,18 +6,22 @@ import { filedAt, referenceOf } from '../../rules/trips';
 import { perPage } from '../pages';
 import { overviewOf, touchesRange } from './overview';
 
-function searchTextOf(trip) {
+/** The ASCII record separator. `tidy` strips it from a query, so no match can span two trips. */
+const TRIP_SEPARATOR = '\u001e';
+
+function joinSearchedFields(trip) {
   const { plateText, loadingPoint, deliveryPoint, waybillNo, client, categoryData } = trip;
   const numbers = CATEGORIES[trip.category].fields
     .filter((field) => field.searched)
     .flatMap((field) => categoryData[field.name]);
   const own = [plateText, loadingPoint, deliveryPoint, waybillNo, client, referenceOf(trip)];
-  return searchKey([...own, ...numbers].join('\n'));
+  return [...own, ...numbers].join('\n').replaceAll(TRIP_SEPARATOR, '');
 }
 
 export const searchTextsOf = perPage((page) => {
-  const byTrip = page.map(searchTextOf);
-  return { byTrip, whole: byTrip.join('\n') };
+  // Normalizing a page in one call is faster than normalizing each of its trips.
+  const whole = searchKey(page.map(joinSearchedFields).join(TRIP_SEPARATOR));
+  return { whole, byTrip: whole.split(TRIP_SEPARATOR) };
 });
 
 function matchesIn(page, { words, category, status, range }) {

@@ -3,7 +3,6 @@ import { nameKey, searchKey } from '../../rules/text';
 import { perPage } from '../pages';
 
 const places = (trip) => [trip.deliveryPoint, trip.loadingPoint];
-const signers = (trip) => Object.values(trip.handover).map((end) => end.signature?.signerName);
 
 /** A page's distinct values, newest first, each with its search key. */
 const vocabulary = (valuesOf) =>
@@ -19,7 +18,6 @@ export const VOCABULARIES = {
   loadingPoint: placeNames,
   deliveryPoint: placeNames,
   client: vocabulary((trip) => trip.client),
-  signerName: vocabulary(signers),
   ...Object.fromEntries(
     Object.values(CATEGORIES)
       .flatMap((category) => category.fields.filter((field) => field.suggested))

@@ -2,15 +2,18 @@ import { placesById } from '../pages';
 import { searchTextsOf } from './history';
 import { overviewOf } from './overview';
 import { tripsByPlate } from './plateHistory';
+import { indexSignersByPoint } from './signers';
 import { VOCABULARIES } from './suggestions';
 import { forEachInTimeSlices } from './timeSlices';
 
+/** In priority order. One search keystroke can need the search text of every page. */
 const PAGE_CACHES = [
   overviewOf,
+  searchTextsOf,
   placesById,
   tripsByPlate,
-  searchTextsOf,
   ...Object.values(VOCABULARIES),
+  indexSignersByPoint,
 ];
 
 /** Fills the pages' caches between frames, so that no first tap or keystroke has to. */

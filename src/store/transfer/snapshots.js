@@ -10,8 +10,8 @@ import {
 } from '../../rules/snapshot';
 import { perPage } from '../pages';
 import { collectNamedPaths } from '../queries/filePaths';
+import { forEachInTimeSlices } from '../queries/timeSlices';
 import { crc32, keptBytes } from './bytes';
-import { createProgress } from './progress';
 
 const checksumOf = perPage((page) => crc32(encodeJson(page)));
 
@@ -19,13 +19,11 @@ const checksumOf = perPage((page) => crc32(encodeJson(page)));
 export async function takeSnapshot(logbook, files) {
   const { pages, plates, settings } = logbook;
   const checkUnique = createUniquenessCheck(logbook);
-  const pace = createProgress();
   const parts = new Map();
-  for (const [number, page] of pages.entries()) {
+  await forEachInTimeSlices(pages.entries(), ([pageIndex, page]) => {
     checkUnique(page);
-    if (page.length) parts.set(partName(number, checksumOf(page)), page);
-    await pace.step();
-  }
+    if (page.length) parts.set(partName(pageIndex, checksumOf(page)), page);
+  });
   const paths = await collectNamedPaths(logbook);
   const index = newIndex({ plates, settings, parts: [...parts.keys()], fileCount: paths.size });
 

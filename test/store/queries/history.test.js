@@ -68,3 +68,8 @@ test('searching page by page gives what filtering and sorting every trip gives',
     expect(searchTrips(pages, filters, limit)).toEqual(expected.slice(0, limit));
   });
 });
+
+test('a record separator in an imported field does not shift matches to another trip', () => {
+  const trips = [makeTrip({ client: 'Acme\u001eLtd' }), makeTrip({ client: 'Globex' }), makeTrip()];
+  expect(searchTrips(toPages(trips), { search: 'globex' }, 10)).toEqual([trips[1]]);
+});
