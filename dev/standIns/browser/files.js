@@ -7,6 +7,14 @@ const blobAt = async (uri) => (await fetch(uri)).blob();
 export function createBrowserFiles() {
   const store = createStore('haulnote-files', 'files');
   const uriByPath = new Map();
+  let knownPathsPromise;
+
+  // A superset of the stored paths. A large sample references over 100,000 files that do not exist,
+  // and one IndexedDB lookup for each takes minutes. Only one tab writes, so the set stays valid.
+  function getKnownPaths() {
+    knownPathsPromise ??= keys(store).then((paths) => new Set(paths));
+    return knownPathsPromise;
+  }
 
   return {
     async keep(uri, path) {
@@ -14,9 +22,11 @@ export function createBrowserFiles() {
       const bytes = await (await blobAt(uri)).arrayBuffer();
       if (await get(path, store)) throw new Error(`${path} already exists.`);
       await set(path, new Blob([bytes], { type: mimeOf(path) }), store);
+      (await getKnownPaths()).add(path);
     },
 
     async uriOf(path) {
+      if (!(await getKnownPaths()).has(path)) return null;
       const blob = await get(path, store);
       if (!blob) return null;
       if (!uriByPath.has(path)) uriByPath.set(path, URL.createObjectURL(blob));
