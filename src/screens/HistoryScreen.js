@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import ActionButton from '../components/ActionButton';
 import EmptyNote from '../components/EmptyNote';
@@ -14,6 +14,9 @@ import { searchTrips } from '../store/queries/history';
 import { selectPages, selectTripCount } from '../store/selectors';
 
 const BATCH = 40;
+// A keystroke can replace every mounted row, so only one screen of rows is listed during typing.
+const TYPING_ROW_LIMIT = 4;
+const TYPING_DEBOUNCE_MS = 600;
 
 const monthOf = (trip) => trip && filedAt(trip).slice(0, 7);
 
@@ -31,6 +34,29 @@ export default function HistoryScreen({ navigation }) {
     [navigation],
   );
   const filter = (changes) => setQuery((now) => ({ ...now, ...changes, limit: BATCH }));
+  const listRef = useRef(null);
+  const isTyping = query.limit === TYPING_ROW_LIMIT;
+
+  useEffect(() => {
+    if (!isTyping) return undefined;
+    const timer = setTimeout(
+      () => setQuery((current) => ({ ...current, limit: BATCH })),
+      TYPING_DEBOUNCE_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [isTyping, query.search]);
+
+  function changeSearch(search) {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+    setQuery((current) => ({ ...current, search, limit: TYPING_ROW_LIMIT }));
+  }
+
+  function loadMoreTrips() {
+    if (isTyping) return;
+    setQuery((current) =>
+      trips.length === current.limit ? { ...current, limit: 2 * current.limit } : current,
+    );
+  }
 
   const empty = isEmpty ? (
     <EmptyNote
@@ -53,8 +79,9 @@ export default function HistoryScreen({ navigation }) {
 
   return (
     <Page title="History" scrollsItself>
-      <SearchBox value={query.search} onChange={(search) => filter({ search })} />
+      <SearchBox value={query.search} onChange={changeSearch} />
       <LongList
+        ref={listRef}
         data={trips}
         renderItem={({ item, index }) => (
           <HistoryRow
@@ -64,9 +91,7 @@ export default function HistoryScreen({ navigation }) {
             onDelete={remove}
           />
         )}
-        onEndReached={() =>
-          setQuery((now) => (trips.length === now.limit ? { ...now, limit: 2 * now.limit } : now))
-        }
+        onEndReached={loadMoreTrips}
         ListHeaderComponent={<HistoryFilters filters={listed} onChange={filter} />}
         ListEmptyComponent={empty}
       />
