@@ -1,6 +1,7 @@
 import { momentAt } from '../../rules/moments';
 import { Refusal } from '../../rules/refusal';
 import { commit } from '../commit';
+import { warmUp } from '../queries/warmUp';
 import { demand, selectIsPro } from '../selectors';
 import { backupNoted, backupRequested, revisionsNoted } from '../slices/backup';
 import { phoneSettingsChanged } from '../slices/settings';
@@ -54,6 +55,8 @@ async function replaceBackup(dispatch, getState, { backupStore, files, newId }) 
     held && state.session.damaged
       ? (await mergeRecords(state, await readRecords(held.read, createProgress()))).logbook
       : state;
+  // After a launch, the snapshot would compete with the warm-up that a first search depends on.
+  await warmUp(state.pages);
   await writeBackup(backupStore, { ...(await takeSnapshot(logbook, files)), revision, replaces });
   await dispatch(
     commit([

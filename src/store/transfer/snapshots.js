@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import {
   checkedIndex,
   checkedTrips,
@@ -13,16 +14,21 @@ import { collectNamedPaths } from '../queries/filePaths';
 import { forEachInTimeSlices } from '../queries/timeSlices';
 import { crc32, keptBytes } from './bytes';
 
-const checksumOf = perPage((page) => crc32(encodeJson(page)));
+// A backup runs behind the UI, and encoding a whole page at once would take several frames.
+const getTripChecksum = weakMapMemoize((trip) => crc32(encodeJson(trip)));
+const getPageChecksum = perPage((page) =>
+  crc32(encodeJson(page.map((trip) => getTripChecksum(trip)))),
+);
 
 /** A logbook as the `names` of a folder's entries. Each is made only when it is `read`. */
 export async function takeSnapshot(logbook, files) {
   const { pages, plates, settings } = logbook;
   const checkUnique = createUniquenessCheck(logbook);
   const parts = new Map();
+  await forEachInTimeSlices(pages.flat(), getTripChecksum);
   await forEachInTimeSlices(pages.entries(), ([pageIndex, page]) => {
     checkUnique(page);
-    if (page.length) parts.set(partName(pageIndex, checksumOf(page)), page);
+    if (page.length) parts.set(partName(pageIndex, getPageChecksum(page)), page);
   });
   const paths = await collectNamedPaths(logbook);
   const index = newIndex({ plates, settings, parts: [...parts.keys()], fileCount: paths.size });
