@@ -18,6 +18,9 @@ const BATCH = 40;
 const TYPING_ROW_LIMIT = 4;
 const TYPING_DEBOUNCE_MS = 600;
 
+// The first rows are keyed by index, so a keystroke updates their views instead of remounting them.
+const getRowKey = (trip, index) => (index < TYPING_ROW_LIMIT ? String(index) : trip.id);
+
 const monthOf = (trip) => trip && filedAt(trip).slice(0, 7);
 
 export default function HistoryScreen({ navigation }) {
@@ -83,6 +86,7 @@ export default function HistoryScreen({ navigation }) {
       <LongList
         ref={listRef}
         data={trips}
+        keyExtractor={getRowKey}
         renderItem={({ item, index }) => (
           <HistoryRow
             trip={item}
