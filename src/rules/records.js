@@ -28,7 +28,7 @@ const keyOf = (table) => z.enum(Object.keys(table));
 const id = z.guid();
 const shortText = z.string().check(z.maxLength(1000));
 
-export const storedPath = z.string().check(z.regex(/^files\/[\w-]{1,64}\.[a-z0-9]{1,8}$/));
+const storedPath = z.string().check(z.regex(/^files\/[\w-]{1,64}\.[a-z0-9]{1,8}$/));
 
 export const plateRecord = z.object({
   id,

@@ -54,15 +54,22 @@ function newestMatches(pages, filters, limit) {
   return found.sort(newestFirst);
 }
 
+/** References and chassis numbers contain no letter O, so in a query with digits it can mean 0. */
+const replaceLetterO = (query) => (/\d/.test(query) ? query.replaceAll('o', '0') : query);
+
 /**
- * The newest `limit` trips that match. A search is first taken whole, so that 'AB 12 CD' finds one
- * plate. Failing that each word may match on its own, so that 'acme lodz' finds a client's route.
+ * Returns the newest `limit` matching trips. `search` is first matched as one string ('AB 12 CD'),
+ * then as separate words ('acme lodz'), then with O read as 0, until one attempt has a result.
  */
 export function searchTrips(pages, { search = '', ...filters }, limit) {
+  const findMatches = (words) => newestMatches(pages, { ...filters, words }, limit);
   const words = tidy(search).split(' ').map(searchKey).filter(Boolean);
-  const whole = words.length ? [words.join('')] : [];
-  const found = newestMatches(pages, { ...filters, words: whole }, limit);
-  return found.length || words.length < 2
-    ? found
-    : newestMatches(pages, { ...filters, words }, limit);
+  if (words.length === 0) return findMatches([]);
+
+  const query = words.join('');
+  const codeQuery = replaceLetterO(query);
+  let matches = findMatches([query]);
+  if (matches.length === 0 && words.length > 1) matches = findMatches(words);
+  if (matches.length === 0 && codeQuery !== query) matches = findMatches([codeQuery]);
+  return matches;
 }

@@ -29,6 +29,7 @@ test.each([
   ['ab 12-cd', 'cars'],
   ['wvwzzz1kzaw000002', 'cars'],
   ['000002', 'cars'],
+  ['OOO002', 'cars'],
   [' acme ', 'cars'],
   ['acme lodz', 'cars'],
   ['k7m2qx', 'cars'],
