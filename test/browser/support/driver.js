@@ -34,14 +34,12 @@ export function createDriver(page) {
       for (const [label, value] of Object.entries(values)) await app.field(label).fill(value);
     },
 
-    /** Taps a sheet's button, and waits until that sheet has gone. */
+    /** Taps the button `name` in a dialog, and waits until that dialog is unmounted. */
     async submit(name) {
       const dialog = page.getByRole('dialog').filter({ has: app.button(name) });
-      const title = await dialog.getAttribute('aria-label');
-      await app.tap(name, app.sheet(title));
-      await expect(page.getByRole('dialog', { ...exact(title), includeHidden: true })).toHaveCount(
-        0,
-      );
+      const dialogHandle = await dialog.elementHandle();
+      await app.tap(name, dialog);
+      await page.waitForFunction((element) => !element.isConnected, dialogHandle);
     },
 
     /** Loads the app with empty storage. `systemTime` sets the page's clock. */

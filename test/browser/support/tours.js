@@ -164,11 +164,14 @@ async function office(app, stop) {
   await app.open({ pro: true });
   await loadSample(app, 5000);
   await app.choose('Last month');
+  await expect(app.role('radio', 'Last month')).toBeChecked();
   await stop('dashboard');
   await app.role('img', /^Deviation by week/).scrollIntoViewIfNeeded();
   await stop('charts');
   await app.choose('Custom');
-  await app.fill({ From: `${new Date().getFullYear() - 3}-01-01` });
+  const firstYear = new Date().getFullYear() - 3;
+  await app.fill({ From: `${firstYear}-01-01` });
+  await expect(app.role('img', new RegExp(`^Deviation by week.* Jan ${firstYear}`))).toBeVisible();
   await stop('dashboard-custom');
   await app.role('img', /^Deviation by week/).scrollIntoViewIfNeeded();
   await stop('charts-three-years');
