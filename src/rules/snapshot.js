@@ -16,9 +16,9 @@ const APP = 'haulnote';
 export const isJson = (name) => name === INDEX || name.startsWith('trips/');
 export const isInSnapshot = (name) => isJson(name) || name.startsWith('files/');
 
-/** The checksum gives a changed part a new name, so a backup can tell which ones it lacks. */
-export const partName = (number, checksum) =>
-  `trips/${String(number + 1).padStart(4, '0')}-${checksum.toString(16).padStart(8, '0')}.json`;
+/** `revision` gives a changed part a new name, so a backup can tell which ones it lacks. */
+export const formatPartName = (pageIndex, revision) =>
+  `trips/${String(pageIndex + 1).padStart(4, '0')}-${revision}.json`;
 
 export const notALogbook = () =>
   new Refusal("This isn't a Haulnote logbook. Choose a ZIP file that Haulnote exported.");

@@ -2,6 +2,7 @@ import { combineReducers, configureStore, lruMemoize } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import { createQueue } from '../rules/queue';
 import { createEngine } from './engine';
+import { createPageRevisions } from './pageRevisions';
 import { createRecordsTable } from './recordsTable';
 import backup from './slices/backup';
 import device from './slices/device';
@@ -29,7 +30,9 @@ const reducer = (state, action) =>
  */
 export function createStore(services) {
   const table = createRecordsTable(services.records.open);
-  const engine = createEngine(table, combineReducers(STORED)(undefined, { type: 'blank' }));
+  const blankState = combineReducers(STORED)(undefined, { type: 'blank' });
+  const pageRevisions = createPageRevisions(services.newId);
+  const engine = createEngine(table, blankState, pageRevisions);
 
   const until = (holds) =>
     new Promise((resolve) => {
@@ -45,6 +48,7 @@ export function createStore(services) {
   const storage = {
     table,
     engine,
+    pageRevisions,
     /** Saves take turns, so each sees what is stored and can be undone alone. */
     inTurn: createQueue(),
     /** Paths put in place since launch. A sweep leaves them, as their records may be on the way. */

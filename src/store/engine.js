@@ -17,7 +17,7 @@ function checkFormat(value) {
  * The storage engine under redux-persist. It writes only the rows that changed, in one transaction,
  * and nothing at all until `load` has succeeded. `blank` is the state of a fresh install.
  */
-export function createEngine(table, blank) {
+export function createEngine(table, blank, pageRevisions) {
   const enqueue = createQueue();
   let stored = null;
   let lastWrite = Promise.resolve();
@@ -41,8 +41,12 @@ export function createEngine(table, blank) {
         if (number === null && !(row.key in blank)) continue;
         const value = parseRow(row);
         if (!value) unreadable.add(row.key);
-        if (number === null) state[row.key] = value ?? blank[row.key];
-        else pages[number] = value ?? [];
+        if (number === null) {
+          state[row.key] = value ?? blank[row.key];
+        } else {
+          pages[number] = value?.trips ?? [];
+          pageRevisions.setRevision(pages[number], value?.revision);
+        }
       }
     });
     if (keys.length && !keys.includes(FORMAT)) throw new Error('The format version is missing');
@@ -59,7 +63,7 @@ export function createEngine(table, blank) {
     const keptSoFar = keys.filter((key) => key.startsWith(DAMAGED) || key.startsWith(ARCHIVED));
     for (const key of unreadable) {
       const renameTo = `${DAMAGED}${keptSoFar.length}:${key}`;
-      chores.push({ key, renameTo }, { key, value: JSON.stringify(blank[key] ?? []) });
+      chores.push({ key, renameTo }, { key, data: blank[key] ?? { trips: [] } });
       damagedKeys.push(renameTo);
     }
     stored = { ...state, pages };
@@ -86,7 +90,7 @@ export function createEngine(table, blank) {
     setItem(_key, { ...state }) {
       lastWrite = enqueue(async () => {
         if (!stored) throw new Error('Nothing is written before a load has succeeded');
-        const changes = changedRows(stored, state);
+        const changes = changedRows(stored, state, pageRevisions.getRevision);
         if (changes.length) await write(changes);
         stored = Object.fromEntries(Object.keys(blank).map((key) => [key, state[key]]));
       });

@@ -1,6 +1,7 @@
 import { CATEGORIES } from '../rules/categories';
 
-// How the stored state maps to rows: one for each page of trips, one for each other slice.
+// How the stored state maps to rows: { revision, trips } for each page, and one row for each other
+// slice.
 
 /** This row is how a lost last page is noticed. */
 export const PAGE_COUNT = 'pageCount';
@@ -24,7 +25,8 @@ const looksLikeTrip = (trip) =>
   Array.isArray(trip.attachments);
 
 function isSound(key, value) {
-  if (pageNumberIn(key) !== null) return Array.isArray(value) && value.every(looksLikeTrip);
+  if (pageNumberIn(key) !== null)
+    return Array.isArray(value?.trips) && value.trips.every(looksLikeTrip);
   if (key === 'plates')
     return Array.isArray(value) && value.every((plate) => plate?.id && plate.plate);
   return isObject(value) && !Array.isArray(value);
@@ -41,7 +43,7 @@ export function parseRow({ key, value }) {
 }
 
 /** The rows that differ between two states, found by identity, as changes for the records table. */
-export function changedRows(before, after) {
+export function changedRows(before, after, getRevision) {
   const changes = [];
   const compare = (key, was, is) => was !== is && changes.push({ key, data: is });
   for (const key of Object.keys(before)) {
@@ -50,8 +52,10 @@ export function changedRows(before, after) {
   compare(PAGE_COUNT, before.pages.length, after.pages.length);
   const count = Math.max(before.pages.length, after.pages.length);
   for (let number = 0; number < count; number += 1) {
-    if (before.pages[number] === after.pages[number]) continue;
-    compare(pageKey(number), before.pages[number], after.pages[number]);
+    const page = after.pages[number];
+    if (page === before.pages[number]) continue;
+    const data = page && { revision: getRevision(page), trips: page };
+    changes.push({ key: pageKey(number), data });
   }
   return changes;
 }

@@ -12,7 +12,7 @@ import {
 import { makeTrip, makeTrips } from '../support/trips';
 
 const trips = makeTrips(2 * 64 + 1);
-const CUT_OFF = '[{"id":"99e8';
+const CUT_OFF = '{"trips":[{"id":"99e8';
 
 const damagedIn = (store) => store.getState().session.damaged;
 const valuesOn = async (services) => Object.values(await rowsOf(services));
@@ -37,9 +37,10 @@ async function useAndRelaunch(services) {
 
 test.each([
   ['cut off', CUT_OFF],
+  ['null', 'null'],
   ['not a list', '{"trips":1}'],
-  ['a list of something else', '[null]'],
-  ['a trip without its handover', JSON.stringify([makeTrip({ handover: {} })])],
+  ['a list of something else', '{"trips":[null]}'],
+  ['a trip without its handover', JSON.stringify({ trips: [makeTrip({ handover: {} })] })],
 ])(
   'a page that is %s is reported, its bytes and files stay, and the rest opens',
   async (_, text) => {

@@ -10,7 +10,7 @@ import { selectBackupStatus, selectNeedsExport } from '../../src/store/transfer/
 import { deleteTrip } from '../../src/store/tripActions';
 import { createMemoryServices } from '../support/memoryServices';
 import { openSqlDatabase } from '../support/sqlDatabase';
-import { attachPhoto, rowsOf, signTrip, startTrip, tripsIn } from '../support/stores';
+import { attachPhoto, rowsOf, runSql, signTrip, startTrip, tripsIn } from '../support/stores';
 import { makeTrip } from '../support/trips';
 import {
   createCloud,
@@ -96,6 +96,26 @@ describe('backing up', () => {
       `backup/files/${id}.jpg`,
       expect.stringMatching(/^backup\/logbook\./),
     ]);
+  });
+
+  test('includes a change that was saved before a relaunch', async () => {
+    const { cloud, phone } = await backedUpPhone();
+    await addTrip(phone);
+    const relaunched = await relaunch(phone);
+    await relaunched.store.dispatch(backUpIfWaiting());
+    expect(await logbookIn(cloud)).toEqual(logbookOf(phone));
+  });
+
+  test('includes a page whose stored revision is malformed', async () => {
+    const { cloud, phone } = await backedUpPhone();
+    await addTrip(phone);
+    await runSql(
+      phone.services,
+      "UPDATE records SET value = json_set(value, '$.revision', '../?') WHERE key = 'page:0'",
+    );
+    const relaunched = await relaunch(phone);
+    await relaunched.store.dispatch(backUpIfWaiting());
+    expect(await logbookIn(cloud)).toEqual(logbookOf(phone));
   });
 
   test("a deleted trip's files leave the next backup", async () => {

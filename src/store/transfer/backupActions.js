@@ -32,7 +32,7 @@ const cloudFailure = (cause, otherwise) =>
 
 const mayReplace = (state, { revision }) => state.backup.revisions.includes(revision);
 
-async function replaceBackup(dispatch, getState, { backupStore, files, newId }) {
+async function replaceBackup(dispatch, getState, { backupStore, files, newId, storage }) {
   const held = await openBackup(backupStore);
   if (held && !mayReplace(getState(), held)) {
     throw Object.assign(new Error('Another phone wrote the backup'), { code: 'conflict' });
@@ -57,7 +57,8 @@ async function replaceBackup(dispatch, getState, { backupStore, files, newId }) 
       : state;
   // After a launch, the snapshot would compete with the warm-up that a first search depends on.
   await warmUp(state.pages);
-  await writeBackup(backupStore, { ...(await takeSnapshot(logbook, files)), revision, replaces });
+  const snapshot = await takeSnapshot(logbook, files, storage.pageRevisions);
+  await writeBackup(backupStore, { ...snapshot, revision, replaces });
   await dispatch(
     commit([
       backupNoted({ backedUp: state.backup.changes }),

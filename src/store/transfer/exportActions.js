@@ -16,12 +16,12 @@ const NOT_NOTED = "The export was made, but its date couldn't be saved. The stor
 /** Offers the whole logbook as one ZIP file in the share sheet, on any tier. */
 export const exportLogbook =
   ({ onProgress } = {}) =>
-  async (dispatch, _getState, { files }) => {
+  async (dispatch, _getState, { files, storage }) => {
     const state = await dispatch(storedState());
     const lastExportAt = momentAt(Date.now());
     const name = fileName(['logbook', dayOf(lastExportAt)], 'zip');
     try {
-      const snapshot = await takeSnapshot(state, files);
+      const snapshot = await takeSnapshot(state, files, storage.pageRevisions);
       const uri = await writeScratch(files, name, (writer) =>
         writeArchive(writer, snapshot, createProgress(onProgress)),
       );

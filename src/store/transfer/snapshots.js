@@ -1,34 +1,25 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import {
   checkedIndex,
   checkedTrips,
   createUniquenessCheck,
   decodeJson,
   encodeJson,
+  formatPartName,
   INDEX,
   newIndex,
-  partName,
 } from '../../rules/snapshot';
-import { perPage } from '../pages';
 import { collectNamedPaths } from '../queries/filePaths';
 import { forEachInTimeSlices } from '../queries/timeSlices';
-import { crc32, keptBytes } from './bytes';
-
-// A backup runs behind the UI, and encoding a whole page at once would take several frames.
-const getTripChecksum = weakMapMemoize((trip) => crc32(encodeJson(trip)));
-const getPageChecksum = perPage((page) =>
-  crc32(encodeJson(page.map((trip) => getTripChecksum(trip)))),
-);
+import { keptBytes } from './bytes';
 
 /** A logbook as the `names` of a folder's entries. Each is made only when it is `read`. */
-export async function takeSnapshot(logbook, files) {
+export async function takeSnapshot(logbook, files, { getRevision }) {
   const { pages, plates, settings } = logbook;
   const checkUnique = createUniquenessCheck(logbook);
   const parts = new Map();
-  await forEachInTimeSlices(pages.flat(), getTripChecksum);
   await forEachInTimeSlices(pages.entries(), ([pageIndex, page]) => {
     checkUnique(page);
-    if (page.length) parts.set(partName(pageIndex, getPageChecksum(page)), page);
+    if (page.length) parts.set(formatPartName(pageIndex, getRevision(page)), page);
   });
   const paths = await collectNamedPaths(logbook);
   const index = newIndex({ plates, settings, parts: [...parts.keys()], fileCount: paths.size });
