@@ -6,7 +6,6 @@ import { launch, tidyUp } from '../store/launchActions';
 import { lockIfAwayTooLong, noteBackground } from '../store/lockActions';
 import { backUpIfWaiting } from '../store/transfer/backupActions';
 
-const TIDY_AFTER_MS = 500;
 const BACKUP_AFTER_MS = 3000;
 
 const onAppState = (wanted, react) =>
@@ -53,14 +52,13 @@ export function useLifecycle() {
       dispatch(refreshEntitlement());
       dispatch(backUpIfWaiting());
     };
+    dispatch(tidyUp());
     catchUp();
     const onReturn = onAppState('active', catchUp);
     const stopBackingUp = backUpAfterChanges(store);
-    const tidying = setTimeout(() => dispatch(tidyUp()), TIDY_AFTER_MS);
     return () => {
       onReturn.remove();
       stopBackingUp();
-      clearTimeout(tidying);
     };
   }, [dispatch, store, ready]);
 }

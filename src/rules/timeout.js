@@ -9,6 +9,3 @@ export function withTimeout(promise, ms) {
   });
   return Promise.race([promise, expiry]).finally(() => clearTimeout(timer));
 }
-
-/** Lets the screen draw and answer taps in the middle of long work. */
-export const breathe = () => new Promise((resolve) => setTimeout(resolve, 0));

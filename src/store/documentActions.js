@@ -6,10 +6,10 @@ import { reportCsv } from '../rules/csv';
 import { fileName, tripFileName } from '../rules/fileNames';
 import { momentAt } from '../rules/moments';
 import { Refusal } from '../rules/refusal';
-import { breathe } from '../rules/timeout';
 import { existingTrip } from './changeTrip';
 import { embedDrawing, embedPictures } from './documentPictures';
 import { discardFiles } from './fileActions';
+import { waitForIdle } from './queries/timeSlices';
 import { demand, selectSettings, selectUnit } from './selectors';
 import { shareFile } from './shareActions';
 
@@ -17,7 +17,7 @@ import { shareFile } from './shareActions';
 
 const PDF = { label: 'PDF', extension: 'pdf', mime: 'application/pdf' };
 const CSV = { label: 'CSV file', extension: 'csv', mime: 'text/csv' };
-const ROWS_PER_BREATH = 100;
+const ROWS_PER_BATCH = 100;
 
 const refuseWith = (message) => (cause) => {
   throw new Refusal(message, { cause, canRetry: true });
@@ -72,8 +72,8 @@ const reportFile = (type, { period, narrowedTo, range, trips }, onProgress) => (
 async function textOf({ rowOf, finish }, trips, onRows) {
   const rows = [];
   while (rows.length < trips.length) {
-    if (rows.length) await breathe();
-    rows.push(...trips.slice(rows.length, rows.length + ROWS_PER_BREATH).map(rowOf));
+    if (rows.length) await waitForIdle();
+    rows.push(...trips.slice(rows.length, rows.length + ROWS_PER_BATCH).map(rowOf));
     onRows(rows.length);
   }
   return finish(rows);

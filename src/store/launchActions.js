@@ -1,6 +1,7 @@
 import { NewerFormat } from './engine';
 import { saveFailure } from './commit';
 import { readLockFlag } from './lockActions';
+import { waitForIdle } from './queries/timeSlices';
 import { warmUp } from './queries/warmUp';
 import { sessionChanged } from './slices/session';
 import { sweepStrayFiles } from './sweep';
@@ -24,8 +25,11 @@ export const launch =
     Promise.allSettled([dispatch(readLockFlag()), dispatch(loadLogbook()), files.clearScratch()]);
 
 /** What can follow the first screen. Whatever fails here is tried again at the next launch. */
-export const tidyUp = () => (dispatch, getState) =>
-  Promise.allSettled([warmUp(getState().pages), dispatch(sweepStrayFiles())]);
+export const tidyUp = () => async (dispatch, getState) => {
+  await waitForIdle();
+  await Promise.allSettled([warmUp(getState().pages)]);
+  await Promise.allSettled([dispatch(sweepStrayFiles())]);
+};
 
 /** Stops reporting damaged rows, which lets sweeping go on. Their bytes stay in the database. */
 export const dismissDamage =

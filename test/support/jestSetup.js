@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import './idleCallbacks';
 
 // The real provider draws nothing until the native side has reported the insets.
 jest.mock(

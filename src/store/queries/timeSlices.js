@@ -1,9 +1,16 @@
-import { breathe } from '../../rules/timeout';
-
-// Android suspends timers in the background, so nothing here may be awaited inside a commit.
+// A busy UI can delay a time slice for seconds, so nothing here may be awaited inside a commit.
 
 /** Half of a frame at 60 Hz. */
 const DEFAULT_SLICE_MS = 8;
+/** Keeps a job progressing while the thread is never idle, such as during fast typing. */
+const IDLE_TIMEOUT_MS = 50;
+
+/**
+ * Resolves once no input or render is pending. A timer would not do: React Native runs its callback
+ * ahead of React's scheduled renders.
+ */
+export const waitForIdle = () =>
+  new Promise((resolve) => requestIdleCallback(resolve, { timeout: IDLE_TIMEOUT_MS }));
 
 /** Tracks how long a job has held the JavaScript thread since it last yielded. */
 export function createTimeSlice(durationMs = DEFAULT_SLICE_MS) {
@@ -12,7 +19,7 @@ export function createTimeSlice(durationMs = DEFAULT_SLICE_MS) {
     // The absolute value covers a system clock that was set back.
     isExpired: () => Math.abs(Date.now() - startTime) >= durationMs,
     async yieldThread() {
-      await breathe();
+      await waitForIdle();
       startTime = Date.now();
     },
   };

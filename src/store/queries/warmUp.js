@@ -4,7 +4,7 @@ import { overviewOf } from './overview';
 import { tripsByPlate } from './plateHistory';
 import { indexSignersByPoint } from './signers';
 import { VOCABULARIES } from './suggestions';
-import { forEachInTimeSlices } from './timeSlices';
+import { createTimeSlice } from './timeSlices';
 
 /** In priority order. One search keystroke can need the search text of every page. */
 const PAGE_CACHES = [
@@ -16,8 +16,14 @@ const PAGE_CACHES = [
   indexSignersByPoint,
 ];
 
-/** Fills the pages' caches between frames, so that no first tap or keystroke has to. */
+/** Fills the pages' caches while the UI is idle, so that no first tap or keystroke has to. */
 export async function warmUp(pages) {
   const newestFirst = [...pages].reverse();
-  for (const fillCache of PAGE_CACHES) await forEachInTimeSlices(newestFirst, fillCache);
+  const timeSlice = createTimeSlice();
+  for (const fillCache of PAGE_CACHES) {
+    for (const page of newestFirst) {
+      fillCache(page);
+      if (timeSlice.isExpired()) await timeSlice.yieldThread();
+    }
+  }
 }

@@ -1,16 +1,20 @@
 import { forEachInTimeSlices } from '../../../src/store/queries/timeSlices';
 import { moveClock, setClock } from '../../support/clock';
 
-/** Resolves with the order in which two items and an already pending timer ran. */
+/** Resolves with the order in which two items and the idle callbacks ran. */
 async function recordExecutionOrder(itemDurationMs) {
   const events = [];
-  const timer = setTimeout(() => events.push('timer'), 0);
+  jest.spyOn(globalThis, 'requestIdleCallback').mockImplementation((callback) =>
+    setTimeout(() => {
+      events.push('idle');
+      callback();
+    }, 0),
+  );
   setClock(Date.now());
   await forEachInTimeSlices(['first', 'second'], (item) => {
     events.push(item);
     moveClock(itemDurationMs);
   });
-  clearTimeout(timer);
   return events;
 }
 
@@ -20,10 +24,10 @@ test('items that fit in one time slice run without yielding', async () => {
   expect(await recordExecutionOrder(1)).toEqual(['first', 'second']);
 });
 
-test('a pending timer runs once the time slice has expired', async () => {
-  expect(await recordExecutionOrder(50)).toEqual(['first', 'timer', 'second']);
+test('the next item waits for an idle callback once the time slice has expired', async () => {
+  expect(await recordExecutionOrder(50)).toEqual(['first', 'idle', 'second', 'idle']);
 });
 
 test('the time slice also expires when the system clock is set back', async () => {
-  expect(await recordExecutionOrder(-60000)).toEqual(['first', 'timer', 'second']);
+  expect(await recordExecutionOrder(-60000)).toEqual(['first', 'idle', 'second', 'idle']);
 });
