@@ -2,7 +2,7 @@
 const INVISIBLE =
   /[\u0000-\u0008\u000e-\u001f\u007f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const ACCENTS = /[\u0300-\u036f]/g;
-const NOT_ASCII = /[^ -~\n]/;
+const NOT_ASCII = /[\u0080-\uffff]/;
 const UNACCENTED = {
   ł: 'l',
   ı: 'i',

@@ -4,24 +4,29 @@ import { inRange } from '../../rules/periods';
 import { compareText, searchKey, tidy } from '../../rules/text';
 import { filedAt, referenceOf } from '../../rules/trips';
 import { perPage } from '../pages';
+import { getNameSearchKey } from './nameSearchKeys';
 import { overviewOf, touchesRange } from './overview';
 
-/** The ASCII record separator. `tidy` strips it from a query, so no match can span two trips. */
+/** The ASCII record separator. */
 const TRIP_SEPARATOR = '\u001e';
 
-function joinSearchedFields(trip) {
-  const { plateText, loadingPoint, deliveryPoint, waybillNo, client, categoryData } = trip;
-  const numbers = CATEGORIES[trip.category].fields
+function joinNumbers(trip) {
+  const cargoNumbers = CATEGORIES[trip.category].fields
     .filter((field) => field.searched)
-    .flatMap((field) => categoryData[field.name]);
-  const own = [plateText, loadingPoint, deliveryPoint, waybillNo, client, referenceOf(trip)];
-  return [...own, ...numbers].join('\n').replaceAll(TRIP_SEPARATOR, '');
+    .map((field) => trip.categoryData[field.name]);
+  const numbers = [trip.waybillNo, referenceOf(trip)].concat(...cargoNumbers);
+  return numbers.join('\n').replaceAll(TRIP_SEPARATOR, '');
 }
 
+const joinNameKeys = ({ plateText, loadingPoint, deliveryPoint, client }) =>
+  [plateText, loadingPoint, deliveryPoint, client].map(getNameSearchKey).join('\n');
+
+/** One line per field. `tidy` strips line breaks from a query, so no match can span two fields. */
 export const searchTextsOf = perPage((page) => {
-  // Normalizing a page in one call is faster than normalizing each of its trips.
-  const whole = searchKey(page.map(joinSearchedFields).join(TRIP_SEPARATOR));
-  return { whole, byTrip: whole.split(TRIP_SEPARATOR) };
+  // Normalizing a page's numbers in one call is faster than normalizing each trip's.
+  const numberKeys = searchKey(page.map(joinNumbers).join(TRIP_SEPARATOR)).split(TRIP_SEPARATOR);
+  const byTrip = page.map((trip, index) => `${joinNameKeys(trip)}\n${numberKeys[index]}`);
+  return { whole: byTrip.join('\n'), byTrip };
 });
 
 function matchesIn(page, { words, category, status, range }) {

@@ -1,6 +1,7 @@
 import { ENDS } from '../../rules/handover';
 import { searchKey } from '../../rules/text';
 import { perPage } from '../pages';
+import { getNameSearchKey } from './nameSearchKeys';
 
 const MAX_SUGGESTIONS = 3;
 
@@ -10,8 +11,8 @@ export const indexSignersByPoint = perPage((page) => {
   for (const trip of page) {
     for (const [end, { signature }] of Object.entries(trip.handover)) {
       if (!signature) continue;
-      const pointKey = searchKey(trip[ENDS[end].pointField]);
-      const signer = { name: signature.signerName, key: searchKey(signature.signerName) };
+      const pointKey = getNameSearchKey(trip[ENDS[end].pointField]);
+      const signer = { name: signature.signerName, key: getNameSearchKey(signature.signerName) };
       index.set(pointKey, [signer, ...(index.get(pointKey) ?? [])]);
     }
   }

@@ -1,6 +1,7 @@
 import { CATEGORIES } from '../../rules/categories';
 import { nameKey, searchKey } from '../../rules/text';
 import { perPage } from '../pages';
+import { getNameSearchKey } from './nameSearchKeys';
 
 const places = (trip) => [trip.deliveryPoint, trip.loadingPoint];
 
@@ -8,8 +9,8 @@ const places = (trip) => [trip.deliveryPoint, trip.loadingPoint];
 const vocabulary = (valuesOf) =>
   perPage((page) => {
     const texts = [...new Set(page.flatMap(valuesOf).reverse())].filter(Boolean);
-    const whole = searchKey(texts.join('\n'));
-    return { texts, whole, keys: whole.split('\n') };
+    const keys = texts.map(getNameSearchKey);
+    return { texts, keys, whole: keys.join('\n') };
   });
 
 const placeNames = vocabulary(places);

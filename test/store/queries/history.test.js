@@ -71,6 +71,6 @@ test('searching page by page gives what filtering and sorting every trip gives',
 });
 
 test('a record separator in an imported field does not shift matches to another trip', () => {
-  const trips = [makeTrip({ client: 'Acme\u001eLtd' }), makeTrip({ client: 'Globex' }), makeTrip()];
-  expect(searchTrips(toPages(trips), { search: 'globex' }, 10)).toEqual([trips[1]]);
+  const trips = ['CMR\u001e1', 'CMR-2', null].map((waybillNo) => makeTrip({ waybillNo }));
+  expect(searchTrips(toPages(trips), { search: 'cmr2' }, 10)).toEqual([trips[1]]);
 });
