@@ -80,10 +80,13 @@ export function checkedTrips(name, trips) {
 
 export const sharedFile = () => new Refusal('Two records in this logbook name the same file.');
 
-/** Returns `check(trips)`, which refuses an id or a file that an earlier record already has. */
+/**
+ * `checkUnique(trips)` refuses an id or a file that an earlier record already has. `paths` is the Set
+ * of the files that the records checked so far reference.
+ */
 export function createUniquenessCheck({ plates, settings }) {
   const ids = new Set();
-  const paths = new Set([settings.logoPath]);
+  const paths = new Set([settings.logoPath].filter(Boolean));
 
   function claimId({ id }) {
     if (ids.has(id)) throw new Refusal(`Two records in this logbook have the id ${id}.`);
@@ -104,5 +107,5 @@ export function createUniquenessCheck({ plates, settings }) {
   }
 
   plates.forEach(claimId);
-  return (trips) => trips.forEach(checkTrip);
+  return { checkUnique: (trips) => trips.forEach(checkTrip), paths };
 }

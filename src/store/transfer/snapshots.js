@@ -8,20 +8,18 @@ import {
   INDEX,
   newIndex,
 } from '../../rules/snapshot';
-import { collectNamedPaths } from '../queries/filePaths';
 import { forEachInTimeSlices } from '../queries/timeSlices';
 import { keptBytes } from './bytes';
 
 /** A logbook as the `names` of a folder's entries. Each is made only when it is `read`. */
 export async function takeSnapshot(logbook, files, { getRevision }) {
   const { pages, plates, settings } = logbook;
-  const checkUnique = createUniquenessCheck(logbook);
+  const { checkUnique, paths } = createUniquenessCheck(logbook);
   const parts = new Map();
   await forEachInTimeSlices(pages.entries(), ([pageIndex, page]) => {
     checkUnique(page);
     if (page.length) parts.set(formatPartName(pageIndex, getRevision(page)), page);
   });
-  const paths = await collectNamedPaths(logbook);
   const index = newIndex({ plates, settings, parts: [...parts.keys()], fileCount: paths.size });
 
   return {
@@ -41,7 +39,7 @@ export async function takeSnapshot(logbook, files, { getRevision }) {
 export async function readRecords(read, progress) {
   const readJson = async (name) => decodeJson(name, await read(name));
   const { plates, settings, parts, fileCount } = checkedIndex(await readJson(INDEX));
-  const checkUnique = createUniquenessCheck({ plates, settings });
+  const { checkUnique, paths } = createUniquenessCheck({ plates, settings });
   const pages = [];
   progress.start(parts.length + fileCount);
   for (const name of parts) {
@@ -50,6 +48,5 @@ export async function readRecords(read, progress) {
     pages.push(trips);
     await progress.step();
   }
-  const paths = await collectNamedPaths({ pages, settings });
   return { trips: pages.flat(), plates, settings, paths };
 }
