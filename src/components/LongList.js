@@ -7,7 +7,8 @@ export default function LongList(props) {
     <FlatList
       keyboardShouldPersistTaps="handled"
       initialNumToRender={6}
-      maxToRenderPerBatch={6}
+      // A tap or a keystroke waits for the batch that is being rendered.
+      maxToRenderPerBatch={2}
       windowSize={7}
       ListHeaderComponentStyle={styles.header}
       contentContainerStyle={styles.content}

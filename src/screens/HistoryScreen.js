@@ -39,15 +39,16 @@ export default function HistoryScreen({ navigation }) {
   const filter = (changes) => setQuery((now) => ({ ...now, ...changes, limit: BATCH }));
   const listRef = useRef(null);
   const isTyping = query.limit === TYPING_ROW_LIMIT;
+  const isListCurrent = listed === query;
 
   useEffect(() => {
-    if (!isTyping) return undefined;
+    if (!isTyping || !isListCurrent) return undefined;
     const timer = setTimeout(
       () => setQuery((current) => ({ ...current, limit: BATCH })),
       TYPING_DEBOUNCE_MS,
     );
     return () => clearTimeout(timer);
-  }, [isTyping, query.search]);
+  }, [isTyping, isListCurrent, query.search]);
 
   function changeSearch(search) {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
