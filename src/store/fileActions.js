@@ -3,6 +3,7 @@ import { LIMITS } from '../rules/limits';
 import { createQueue } from '../rules/queue';
 import { Refusal } from '../rules/refusal';
 import { saveFailure } from './commit';
+import { encodeImage } from './encodeImage';
 
 // A file is in place before a record names it, and is removed only after the record is gone. So a
 // crash leaves at most a stray file, never a record without its file.
@@ -56,9 +57,9 @@ export const storeFile =
 
 /** As `storeFile`, for an image, which is encoded again first. */
 export const storeImage =
-  ({ uri, name }, encoding, saveRecord) =>
-  async (dispatch, _getState, { photos }) => {
-    const encoded = await photos.encode(uri, encoding).catch((cause) => {
+  ({ uri, name, mime }, encoding, saveRecord) =>
+  async (dispatch) => {
+    const encoded = await dispatch(encodeImage({ uri, mime }, encoding)).catch((cause) => {
       throw new Refusal(
         `${name ?? 'The picture'} couldn't be read. It may be damaged, or the phone's storage may be full.`,
         { cause, canRetry: true },

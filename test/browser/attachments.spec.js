@@ -1,4 +1,4 @@
-import { picture, readPdf } from './support/files';
+import { picture, readPdf, readPixel } from './support/files';
 import { sign, startTrip } from './support/steps';
 import { expect, test } from './support/test';
 
@@ -50,6 +50,17 @@ test.describe('a photo', () => {
     const { bytes } = await app.share('Share');
     expect(bytes.includes('Exif')).toBe(false);
   });
+
+  for (const name of ['scan.png', 'scan.webp']) {
+    test(`from a transparent ${name} is stored over white`, async ({ app, page }) => {
+      await attachAndViewPhoto(app, await picture(page, { name, width: 801, height: 600 }));
+      const storedPhoto = await app.share('Share');
+      // JPEG and WebP are lossy, so each channel can be off by up to 5.
+      const steelBlue = [70, 130, 180].map((channel) => expect.closeTo(channel, -1));
+      expect(await readPixel(page, storedPhoto, 10, 10)).toEqual([255, 255, 255]);
+      expect(await readPixel(page, storedPhoto, 400, 300)).toEqual(steelBlue);
+    });
+  }
 
   test('is a thumbnail in the grid', async ({ app, page }) => {
     await app.pick('Library', await picture(page, { width: 1200, height: 900 }));

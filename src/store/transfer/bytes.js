@@ -30,10 +30,13 @@ export async function writeScratch(files, name, fill) {
   return writer.close();
 }
 
+export const readBytes = (files, uri) =>
+  withReader(files, uri, (reader) => reader.read(0, reader.size));
+
 /** The content of a kept file, or null when it is missing. */
 export async function keptBytes(files, path) {
   const uri = await files.uriOf(path);
-  return uri && withReader(files, uri, (reader) => reader.read(0, reader.size));
+  return uri && readBytes(files, uri);
 }
 
 export async function keepBytes(files, path, bytes) {

@@ -1,8 +1,9 @@
 import { extractText } from 'unpdf';
+import { mimeOf } from '../../../src/services/mime';
 
 /** A picture drawn by the browser, as a file for a picker. */
 export async function picture(page, { name = 'load.jpg', width = 1200, height = 900 } = {}) {
-  const mimeType = name.endsWith('.png') ? 'image/png' : 'image/jpeg';
+  const mimeType = mimeOf(name);
   const dataUri = await page.evaluate(
     ([size, type]) => {
       const canvas = Object.assign(document.createElement('canvas'), size);
@@ -15,6 +16,17 @@ export async function picture(page, { name = 'load.jpg', width = 1200, height = 
   );
   return { name, mimeType, buffer: Buffer.from(dataUri.split(',')[1], 'base64') };
 }
+
+/** Resolves with the [red, green, blue] of the pixel at `x`, `y` in an image file. */
+export const readPixel = (page, { bytes }, x, y) =>
+  page.evaluate(
+    async ([fileBytes, left, top]) => {
+      const context = new OffscreenCanvas(1, 1).getContext('2d');
+      context.drawImage(await createImageBitmap(new Blob([fileBytes])), -left, -top);
+      return [...context.getImageData(0, 0, 1, 1).data.slice(0, 3)];
+    },
+    [new Uint8Array(bytes), x, y],
+  );
 
 /** A PDF's `text` and that of its `pages`, in single spaces, and its `images` as 'width×height'. */
 export async function readPdf({ bytes }) {

@@ -1,0 +1,44 @@
+import UPNG from 'upng-js';
+import { attachPhoto, openPhone } from '../support/stores';
+import { makeTrip } from '../support/trips';
+
+const EDGE = 16;
+const trip = makeTrip();
+
+let phone;
+
+function attachPng(alpha) {
+  const rgba = new Uint8Array(4 * EDGE * EDGE).fill(alpha);
+  const content = UPNG.encode([rgba.buffer], EDGE, EDGE);
+  return attachPhoto(phone, trip.id, 'waybill', { name: 'scan.png', mime: 'image/png', content });
+}
+
+beforeEach(async () => {
+  phone = await openPhone({ pro: true, trips: [trip] });
+});
+
+test('an opaque PNG is decoded in JavaScript only as a preview', async () => {
+  await attachPng(255);
+  expect(phone.services.handles.encoded).toMatchObject([
+    { format: 'png', longEdge: 256 },
+    { format: 'jpeg', uri: expect.stringMatching(/scan\.png$/) },
+  ]);
+});
+
+test('a transparent PNG becomes a JPEG through its flattened copy', async () => {
+  await attachPng(0);
+  expect(phone.services.handles.encoded.at(-1)).toMatchObject({
+    format: 'jpeg',
+    uri: expect.stringMatching(/\.bmp$/),
+  });
+});
+
+test('flattening leaves no temporary file', async () => {
+  await attachPng(0);
+  expect(phone.services.handles.temporaryUris()).toEqual([]);
+});
+
+test('a full disk during flattening is reported with the name of the file', async () => {
+  jest.spyOn(phone.services.files, 'openScratch').mockRejectedValue(new Error('ENOSPC'));
+  await expect(attachPng(0)).rejects.toThrow(/scan\.png couldn't be read.*storage may be full/);
+});
