@@ -26,7 +26,7 @@ function writeBmpHeader(bytes, width, height) {
 
 /**
  * Composites an image over white. `bytes` is a 24-bit BMP file once `fillRow` has been called with
- * each row index. Both platforms decode BMP, and compressing a PNG in JavaScript takes seconds.
+ * each row index. BMP is uncompressed, whereas compressing a PNG in JavaScript takes seconds.
  */
 export function createFlattenedBitmap({ width, height, rgba }) {
   const rowByteCount = 4 * Math.ceil((3 * width) / 4);

@@ -39,3 +39,24 @@ test.each([
 test('rows are stored bottom-up and padded to four bytes', () => {
   expect(getPixelBytes([[[1, 1, 1, 255]], [[2, 2, 2, 255]]])).toEqual([2, 2, 2, 0, 1, 1, 1, 0]);
 });
+
+test('the header describes an uncompressed 24-bit image of the same size', () => {
+  const bytes = flattenImage([[[1, 1, 1, 255]], [[2, 2, 2, 255]]]);
+  expect({
+    signature: bytes.toString('latin1', 0, 2),
+    fileSize: bytes.readUInt32LE(2),
+    pixelOffset: bytes.readUInt32LE(10),
+    width: bytes.readInt32LE(18),
+    height: bytes.readInt32LE(22),
+    bitsPerPixel: bytes.readUInt16LE(28),
+    compression: bytes.readUInt32LE(30),
+  }).toEqual({
+    signature: 'BM',
+    fileSize: 62,
+    pixelOffset: 54,
+    width: 1,
+    height: 2,
+    bitsPerPixel: 24,
+    compression: 0,
+  });
+});

@@ -7,7 +7,7 @@ import { perPage } from '../pages';
 import { getNameSearchKey } from './nameSearchKeys';
 import { overviewOf, touchesRange } from './overview';
 
-/** The ASCII record separator. */
+/** The ASCII record separator. It delimits the trips while a page's numbers are normalized. */
 const TRIP_SEPARATOR = '\u001e';
 
 function joinNumbers(trip) {

@@ -1,4 +1,4 @@
-// A busy UI can delay a time slice for seconds, so nothing here may be awaited inside a commit.
+// Android suspends timers in the background, so nothing here may be awaited inside a commit.
 
 /** Half of a frame at 60 Hz. */
 const DEFAULT_SLICE_MS = 8;
@@ -6,11 +6,18 @@ const DEFAULT_SLICE_MS = 8;
 const IDLE_TIMEOUT_MS = 50;
 
 /**
- * Resolves once no input or render is pending. A timer would not do: React Native runs its callback
- * ahead of React's scheduled renders.
+ * Resolves once no input or render is pending, or after IDLE_TIMEOUT_MS. In React Native:
+ * - a timer alone would run ahead of React's scheduled renders;
+ * - idle callbacks alone would never return to the iOS run loop, which fires every other timer;
+ * - `requestIdleCallback` ignores its `timeout` option.
  */
-export const waitForIdle = () =>
-  new Promise((resolve) => requestIdleCallback(resolve, { timeout: IDLE_TIMEOUT_MS }));
+export function waitForIdle() {
+  let timeoutId;
+  return new Promise((resolve) => {
+    setTimeout(() => requestIdleCallback(resolve), 0);
+    timeoutId = setTimeout(resolve, IDLE_TIMEOUT_MS);
+  }).finally(() => clearTimeout(timeoutId));
+}
 
 /** Tracks how long a job has held the JavaScript thread since it last yielded. */
 export function createTimeSlice(durationMs = DEFAULT_SLICE_MS) {
