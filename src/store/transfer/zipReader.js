@@ -2,27 +2,27 @@ import { Inflate, strFromU8 } from 'fflate';
 import { Refusal } from '../../rules/refusal';
 import { damagedCopy, notALogbook, showName } from '../../rules/snapshot';
 import { crc32 } from './bytes';
+import {
+  DEFLATED,
+  DIRECTORY_ENTRY,
+  END,
+  IN_ZIP64_FIELD,
+  LOCAL_HEADER,
+  STORED,
+  ZIP64_END,
+  ZIP64_FIELD,
+  ZIP64_LOCATOR,
+} from './zipFormat';
 
 // fflate's `unzip` needs the whole archive in memory. Its `Unzip` looks for an entry's end among
 // the entry's own bytes, so an attached ZIP derails it. Neither checks a CRC. Hence this reader,
 // which goes by the archive's directory and leaves only the inflating to fflate.
 
-const LOCAL_HEADER = { signature: 0x04034b50, length: 30 };
-const DIRECTORY_ENTRY = { signature: 0x02014b50, length: 46 };
-const END = { signature: 0x06054b50, length: 22 };
-const ZIP64_LOCATOR = { signature: 0x07064b50, length: 20 };
-const ZIP64_END = { signature: 0x06064b50, length: 56 };
-
-const ZIP64_FIELD = 1;
-const IN_ZIP64_FIELD = 0xffffffff;
 const LONGEST_FIELD = 0xffff;
 const LONGEST_ENTRY = DIRECTORY_ENTRY.length + 3 * LONGEST_FIELD;
 const DIRECTORY_CHUNK = 2 ** 20;
 // Deflate packs up to 1,000 to 1, so this bounds what an entry that lies about its size can take.
 const INFLATE_CHUNK = 2 ** 14;
-
-const STORED = 0;
-export const DEFLATED = 8;
 
 const cutOff = () => damagedCopy('the ZIP file is cut off or broken');
 

@@ -1,46 +1,52 @@
-import { deflateSync, Zip, ZipPassThrough } from 'fflate';
-import { DEFLATED } from './zipReader';
+import { deflateSync } from 'fflate';
+import { crc32 } from './bytes';
+import { createProgress } from './progress';
+import { DEFLATED, STORED } from './zipFormat';
+import { encodeDirectoryEntry, encodeEndRecords, encodeLocalHeader } from './zipRecords';
 
 /**
- * fflate writes an entry's length after its bytes. A reader that goes front to back can therefore
- * not tell where a stored entry ends, least of all an attached ZIP. A deflated one marks its own
- * end, even at level 0. ZipDeflate would do, but each one's buffers live as long as the archive.
+ * Writes a ZIP one entry at a time. fflate only compresses, because its `Zip` class retains over
+ * 1 KB for each entry until the archive ends, which doubles the heap of a large logbook.
  */
-class DeflatedEntry extends ZipPassThrough {
-  constructor(name, level) {
-    super(name);
-    this.compression = DEFLATED;
-    this.level = level;
-  }
-
-  process(bytes) {
-    this.ondata(null, deflateSync(bytes, { level: this.level }), true);
-  }
-}
-
-/** Writes a ZIP one entry at a time. fflate turns to ZIP64 past 4 GB or 65,535 entries. */
 export function createZipWriter(writer) {
-  const chunks = [];
-  const zip = new Zip((error, chunk) => {
-    if (error) throw error;
-    chunks.push(chunk);
-  });
+  const modifiedAt = new Date();
+  const entries = [];
+  let offset = 0;
 
-  async function drain() {
-    for (const chunk of chunks.splice(0)) await writer.write(chunk);
+  function writeBytes(bytes) {
+    offset += bytes.length;
+    return writer.write(bytes);
   }
 
   return {
-    add(name, bytes, level) {
-      const entry = new DeflatedEntry(name, level);
-      zip.add(entry);
-      entry.push(bytes, true);
-      return drain();
+    /** A compression `level` of 0 stores `bytes` unchanged. */
+    async add(name, bytes, level) {
+      const packedBytes = level === 0 ? bytes : deflateSync(bytes, { level });
+      const entry = {
+        name,
+        method: level === 0 ? STORED : DEFLATED,
+        modifiedAt,
+        crc: crc32(bytes),
+        size: bytes.length,
+        packedSize: packedBytes.length,
+        offset,
+      };
+      entries.push(entry);
+      await writeBytes(encodeLocalHeader(entry));
+      await writeBytes(packedBytes);
     },
 
-    end() {
-      zip.end();
-      return drain();
+    async end() {
+      const progress = createProgress();
+      const directoryOffset = offset;
+      for (const entry of entries) {
+        await writeBytes(encodeDirectoryEntry(entry));
+        await progress.step();
+      }
+      const size = offset - directoryOffset;
+      await writeBytes(
+        encodeEndRecords({ entryCount: entries.length, size, offset: directoryOffset }),
+      );
     },
   };
 }
