@@ -39,7 +39,8 @@ const NUMBERING = /^#?\d{1,2}(?:[.):-](?!\d{1,2}\b)|\s|$)/;
 // A group is a run of anything but spaces, punctuation, symbols and emoji.
 const GROUP = /[^\s!-/:-@[-`{-\u00bf\u2000-\u303f\ud800-\udfff\ufe0f\uff01-\uff0f\uff1a-\uff20]+/g;
 const TWO_SYLLABLES = /^(?=[a-z]{5,}$).*[aeiouy][^aeiouy]+[aeiouy]/i;
-const PADDED_IN_FRONT = /\w\W+\w{15,16}$/;
+/** A truncated number that a neighbouring word, such as 'X5', brings to 17 characters. */
+const PADDED_NUMBER = /\w\W+\w{15,16}$|^\w{15,16}\W+\w/;
 
 const isNumber = (text) => CHASSIS_PATTERN.test(asCode(text));
 
@@ -54,6 +55,15 @@ const isNumberInGroups = (text, groups) =>
   /[a-z]/.test(text) !== /[A-Z]/.test(text) &&
   Math.min(groups[0].length, groups.at(-1).length) >= 3 &&
   !groups.some((group) => TWO_SYLLABLES.test(group));
+
+/** A number that is entered alone can have any grouping, unless part of it reads as other text. */
+function isSingleNumber(text) {
+  if (!isNumber(text) || PADDED_NUMBER.test(text)) return false;
+  const hasOtherText = text
+    .match(GROUP)
+    .some((group) => TWO_SYLLABLES.test(group) || isNearMiss(group));
+  return endsInSerial(text) || !hasOtherText;
+}
 
 /** The number, or the near miss, that the text starts with. */
 function numberStarting(text) {
@@ -83,7 +93,7 @@ function piecesOf(cell) {
 
 /** The `candidates` to be added or corrected, and the `skipped` words. */
 function sortOut(cells) {
-  if (cells.length === 1 && isNumber(cells[0]) && !PADDED_IN_FRONT.test(cells[0])) {
+  if (cells.length === 1 && isSingleNumber(cells[0])) {
     return { candidates: [{ text: cells[0], isNumber: true }], skipped: [] };
   }
   const pieces = cells.flatMap((cell) => piecesOf(cell.replace(NUMBERING, '')));
@@ -123,7 +133,9 @@ function parseCandidate(candidate, listed) {
   const { value, error } = parseChassis(candidate.text);
   if (error) return { error };
   if (!candidate.isNumber) {
-    return { error: `${candidate.text} may not be a chassis number. If it is, add it on its own.` };
+    return {
+      error: `${candidate.text} may not be a chassis number. If it is, type it without spaces or hyphens.`,
+    };
   }
   if (listed.includes(value)) return { error: `${value} is already in the list.` };
   if (listed.length >= LIMITS.chassisNumbers) {

@@ -47,6 +47,25 @@ test.each([
   });
 });
 
+test.each([
+  ['WBA5A7C50FD6212 X5', /15 characters/],
+  ['WVWZZZ1KZAW00002 1', /16 characters/],
+  ['WBA5A7C50FD621 BMW', /14 characters/],
+  ['Mercedes Benz E220d', /may not be a chassis number/],
+  ['RENAULT MEGANE 2019', /may not be a chassis number/],
+])('%s on its own is not joined into a number', (text, cause) => {
+  expect(readChassisList(text)).toMatchObject({
+    added: [],
+    problems: [{ error: expect.stringMatching(cause) }],
+  });
+});
+
+test('any 17 valid characters are accepted without spaces', () => {
+  forAll([fc.stringMatching(/^[A-HJ-NPR-Z0-9]{17}$/)], (number) => {
+    expect(readChassisList(number).added).toEqual([number]);
+  });
+});
+
 test('a short text on its own is told its length', () => {
   expect(readChassisList('wvw123').problems).toEqual([
     { text: 'wvw123', error: expect.stringContaining('6 characters') },
