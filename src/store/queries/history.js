@@ -62,19 +62,22 @@ function newestMatches(pages, filters, limit) {
 /** References and chassis numbers contain no letter O, so in a query with digits it can mean 0. */
 const replaceLetterO = (query) => (/\d/.test(query) ? query.replaceAll('o', '0') : query);
 
+/** A hyphen separates places ('Gdynia-Brno'), but not the parts of a number ('CMR-5571'). */
+const WORD_SEPARATOR = /[ ,;>→]|(?<!\d)[-\u2010-\u2015](?!\d)/;
+
 /**
  * Returns the newest `limit` matching trips. `search` is first matched as one string ('AB 12 CD'),
  * then as separate words ('acme lodz'), then with O read as 0, until one attempt has a result.
  */
 export function searchTrips(pages, { search = '', ...filters }, limit) {
   const findMatches = (words) => newestMatches(pages, { ...filters, words }, limit);
-  const words = tidy(search).split(' ').map(searchKey).filter(Boolean);
+  const words = tidy(search).split(WORD_SEPARATOR).map(searchKey).filter(Boolean);
   if (words.length === 0) return findMatches([]);
 
-  const query = words.join('');
+  const query = searchKey(tidy(search));
   const codeQuery = replaceLetterO(query);
   let matches = findMatches([query]);
-  if (matches.length === 0 && words.length > 1) matches = findMatches(words);
+  if (matches.length === 0 && words[0] !== query) matches = findMatches(words);
   if (matches.length === 0 && codeQuery !== query) matches = findMatches([codeQuery]);
   return matches;
 }

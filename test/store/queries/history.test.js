@@ -36,6 +36,11 @@ test.each([
   ['izmir', 'container'],
   ['IZMIR', 'container'],
   ['київ', 'container'],
+  ['izmir-київ', 'container'],
+  ['izmir, київ', 'container'],
+  ['İzmir → Київ', 'container'],
+  ['izmir->київ', 'container'],
+  ['izmir,', 'container'],
   ['35zz987', 'container'],
   ['cmr5571', 'container'],
   ['hlxu 200841-9', 'container'],
@@ -43,7 +48,7 @@ test.each([
   expect(search(text)).toEqual([TRIPS[name]]);
 });
 
-test.each(['null', 'acme izmir', '(', 'lodzacme'])('%j finds nothing', (text) => {
+test.each(['null', 'acme izmir', '(', 'lodzacme', 'cmr-987'])('%j finds nothing', (text) => {
   expect(search(text)).toEqual([]);
 });
 
