@@ -9,6 +9,7 @@ import LongList from '../components/LongList';
 import Page from '../components/Page';
 import ReceiptSheet from '../components/ReceiptSheet';
 import { useAttach } from '../hooks/useAttach';
+import { useScrollToEnd } from '../hooks/useScrollToEnd';
 import { useTask } from '../hooks/useTask';
 import { useTrip } from '../hooks/useTrip';
 import { filesIn, GROUPS } from '../rules/attachments';
@@ -27,6 +28,7 @@ export default function AttachmentsScreen({ navigation, route }) {
   const trip = useTrip(tripId);
   const { attach, progress } = useAttach();
   const { run } = useTask();
+  const { listProps, scrollToEnd, stopFollowing } = useScrollToEnd();
   const [shownId, setShownId] = useState(null);
   const [toPrice, setToPrice] = useState([]);
 
@@ -34,25 +36,36 @@ export default function AttachmentsScreen({ navigation, route }) {
   const shown = files.find((file) => file.id === shownId);
   const pricing = trip.attachments.find((file) => file.id === toPrice[0]);
   const askAmount = (id) => setToPrice((ids) => [...ids, id]);
-  const add = (via) => attach({ tripId, kind }, via, kind === 'receipt' ? askAmount : undefined);
+  const addFiles = (via) =>
+    attach({ tripId, kind }, via, (id) => {
+      scrollToEnd();
+      if (kind === 'receipt') askAmount(id);
+    });
+
+  function selectGroup(nextKind) {
+    stopFollowing();
+    navigation.setParams({ kind: nextKind });
+  }
+
+  function openFile({ id }) {
+    stopFollowing();
+    setShownId(id);
+  }
 
   return (
     <Page
       title="Attachments"
       scrollsItself
-      footer={<AddFileButtons progress={progress} onAdd={add} />}
+      footer={<AddFileButtons progress={progress} onAdd={addFiles} />}
     >
-      <GroupTabs
-        trip={trip}
-        value={kind}
-        onChange={(next) => navigation.setParams({ kind: next })}
-      />
+      <GroupTabs trip={trip} value={kind} onChange={selectGroup} />
       <LongList
         key={kind}
+        {...listProps}
         data={files}
         numColumns={TILES_ACROSS}
         renderItem={({ item, index }) => (
-          <FileTile file={item} number={index + 1} onPress={() => setShownId(item.id)} />
+          <FileTile file={item} number={index + 1} onPress={() => openFile(item)} />
         )}
         ListEmptyComponent={
           <EmptyNote

@@ -67,6 +67,16 @@ test.describe('a photo', () => {
     expect(await app.getImageSize(app.button(/^Photo 1/).locator('img'))).toBe('400×300');
   });
 
+  test('scrolls into view when it is added to a long group', async ({ app, page }) => {
+    const photo = await picture(page, { width: 80, height: 60 });
+    await app.pick('Library', Array(40).fill(photo));
+    await expect(app.role('tab', 'Arrival, 40 files')).toBeVisible();
+    await app.tap('Back');
+    await app.tap('Arrival, 40 files');
+    await app.pick('Take photo', photo);
+    await expect(app.button(/^Photo 41/)).toBeInViewport({ ratio: 0.9 });
+  });
+
   test('can be zoomed in the viewer', async ({ app, page, viewport }) => {
     await attachAndViewPhoto(app, await picture(page));
     await app.tap('Zoom in');
