@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { chassisWarning, parseChassis, readChassisList } from '../rules/chassis';
-import { shortened } from '../rules/text';
 import { space } from '../theme';
 import ActionButton from './ActionButton';
 import ChassisList from './ChassisList';
@@ -22,8 +21,7 @@ export default function ChassisControl({
 }) {
   const input = useRef(null);
   const [focused, setFocused] = useState(false);
-  const [skipped, setSkipped] = useState([]);
-  const { rows, pending, refusal } = value;
+  const { rows, pending, refusal, skipped = [] } = value;
   const listed = rows.map((row) => row.number);
 
   function setRows(next, left = value) {
@@ -33,17 +31,18 @@ export default function ChassisControl({
 
   function add(text) {
     const { added, problems, skipped: words } = readChassisList(text, listed);
-    if (words.length > 0 || problems.length === 0) setSkipped(words);
     setRows([...rows, ...added.map((number) => ({ number, was: null }))], {
       pending: problems.map((problem) => problem.text).join('\n'),
       refusal: [...new Set(problems.map((problem) => problem.error))].join('\n'),
+      skipped: [...new Set([...skipped, ...words])],
     });
   }
 
   function type(text) {
-    const pasted = text.length > pending.length + 1;
-    if (pasted && readChassisList(text, listed).added.length) return add(text);
-    return onChange({ rows, pending: text });
+    // A paste over a selection can also shorten the text.
+    const isPaste = Math.abs(text.length - pending.length) > 1;
+    if (isPaste && readChassisList(text, listed).added.length) return add(text);
+    return onChange({ ...value, pending: text, refusal: undefined });
   }
 
   return (
@@ -57,9 +56,7 @@ export default function ChassisControl({
         onFocus={() => input.current.focus()}
         extras={
           skipped.length > 0 && (
-            <FieldNote
-              warning={`Left out, as not chassis numbers: ${shortened(skipped.join(', '), 600)}`}
-            />
+            <FieldNote warning={`Left out, as not chassis numbers: ${skipped.join(', ')}`} />
           )
         }
       >

@@ -28,7 +28,7 @@ export default function PlateControl({
 
   function choose(plateId, plate = plates.find(({ id }) => id === plateId)) {
     onChange(plateId);
-    if (plate && plateId !== value) onPlate(plate);
+    if (plate && plateId !== value) onPlate(plate, value);
   }
 
   return (

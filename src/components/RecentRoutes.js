@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -17,13 +17,23 @@ export default function RecentRoutes({ form, fields }) {
   const pages = useSelector(selectPages);
   const unit = useSelector(selectUnit);
   const routes = useMemo(() => recentRoutes(pages, plateId), [pages, plateId]);
+  // After a change of plate, the route that was tapped last is no longer among `routes`.
+  const lastRoute = useRef({});
   if (!routes.length) return null;
+
+  const isFilledByRoute = (name) =>
+    [lastRoute.current, ...routes].some(
+      (route) => fields[name].toInput(route[name]) === form.getValues(name),
+    );
 
   function fill(route) {
     for (const [name, value] of Object.entries(route)) {
+      // An empty value clears what another route filled in, but not what the user typed.
+      if (value === null && !isFilledByRoute(name)) continue;
       form.setValue(name, fields[name].toInput(value), { shouldDirty: true });
       form.clearErrors(name);
     }
+    lastRoute.current = route;
   }
 
   return (

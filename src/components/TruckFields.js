@@ -1,14 +1,18 @@
 import { useWatch } from 'react-hook-form';
+import { useSelector } from 'react-redux';
 import { usePrompts } from '../hooks/usePrompts';
 import { CATEGORIES } from '../rules/categories';
 import { hasCondition } from '../rules/handover';
 import { emptyCargo, hasCargoInput } from '../rules/tripForm';
+import { lastEndKm } from '../store/queries/plateHistory';
+import { selectPages } from '../store/selectors';
 import FormField from './FormField';
 import Panel from './Panel';
 import PlateControl from './PlateControl';
 
 export default function TruckFields({ form, fields, tripId, trip }) {
   const { confirm } = usePrompts();
+  const pages = useSelector(selectPages);
   const category = useWatch({ control: form.control, name: 'category' });
 
   function setCategory(next) {
@@ -34,8 +38,17 @@ export default function TruckFields({ form, fields, tripId, trip }) {
     if (sure) setCategory(next);
   }
 
-  function followPlate(plate) {
-    if (!trip && !hasCargoInput(form.getValues())) setCategory(plate.category);
+  /** A start km that equals the last end km of `plateId` was read from that truck's odometer. */
+  function clearStartKmOfPlate(plateId) {
+    const { startAt, startKm } = form.getValues();
+    const lastKm = lastEndKm(pages, { id: tripId, plateId, startAt });
+    if (startKm === fields.startKm.toInput(lastKm)) form.setValue('startKm', '');
+  }
+
+  function followPlate(plate, previousPlateId) {
+    if (trip) return;
+    clearStartKmOfPlate(previousPlateId);
+    if (!hasCargoInput(form.getValues())) setCategory(plate.category);
   }
 
   return (

@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { dropDraft, keepDraft } from '../store/tripActions';
 
-const PAUSE_MS = 400;
+const THROTTLE_MS = 400;
 
 const differences = (values, saved) =>
   Object.fromEntries(
@@ -13,9 +13,9 @@ const differences = (values, saved) =>
   );
 
 /**
- * While the form is `unsaved`, stores what differs from the `saved` values whenever typing pauses
- * or the app leaves the screen. The result ends that and drops the draft. A draft that can't be
- * written is not reported: it is still in the form, and Save reports its own failure.
+ * While the form is `unsaved`, stores what differs from the `saved` values within THROTTLE_MS of a
+ * change, and when the app leaves the screen. The result ends that and drops the draft. A draft that
+ * can't be written is not reported: it is still in the form, and Save reports its own failure.
  */
 export function useDraft(form, { id, saved, unsaved }) {
   const dispatch = useDispatch();
@@ -26,7 +26,7 @@ export function useDraft(form, { id, saved, unsaved }) {
       Promise.allSettled([dispatch(dropDraft(id))]);
       return undefined;
     }
-    let timer = setTimeout(store, PAUSE_MS);
+    let timer = setTimeout(store, THROTTLE_MS);
     function store() {
       if (timer === null || ended.current) return;
       clearTimeout(timer);
@@ -36,8 +36,7 @@ export function useDraft(form, { id, saved, unsaved }) {
     const unsubscribe = form.subscribe({
       formState: { values: true },
       callback() {
-        clearTimeout(timer);
-        timer = setTimeout(store, PAUSE_MS);
+        timer ??= setTimeout(store, THROTTLE_MS);
       },
     });
     const onLeaving = AppState.addEventListener('change', store);
