@@ -1,5 +1,5 @@
 import { withTimeout } from '../../rules/timeout';
-import { createProgress } from './progress';
+import { createTimeSlice } from '../queries/timeSlices';
 
 /** Long enough to send the largest file over a poor connection. */
 export const SILENCE_MS = 2 * 60 * 1000;
@@ -13,11 +13,11 @@ export async function openBackup(backupStore) {
 
 /** A first backup may take hours, so a write is given up on only once it has stopped reading. */
 export async function writeBackup(backupStore, snapshot) {
-  const pace = createProgress();
+  const timeSlice = createTimeSlice();
   let isAlive;
   async function read(name) {
     isAlive = true;
-    await pace.step();
+    if (timeSlice.isExpired()) await timeSlice.yieldThread();
     return snapshot.read(name);
   }
 
