@@ -9,7 +9,7 @@ import { Refusal } from '../rules/refusal';
 import { existingTrip } from './changeTrip';
 import { embedDrawing, embedPictures } from './documentPictures';
 import { discardFiles } from './fileActions';
-import { createTimeSlice } from './queries/timeSlices';
+import { waitForIdle } from './queries/timeSlices';
 import { demand, selectSettings, selectUnit } from './selectors';
 import { shareFile } from './shareActions';
 
@@ -17,7 +17,7 @@ import { shareFile } from './shareActions';
 
 const PDF = { label: 'PDF', extension: 'pdf', mime: 'application/pdf' };
 const CSV = { label: 'CSV file', extension: 'csv', mime: 'text/csv' };
-const REPORT_SLICE_MS = 20;
+const ROWS_PER_BATCH = 100;
 
 const refuseWith = (message) => (cause) => {
   throw new Refusal(message, { cause, canRetry: true });
@@ -71,14 +71,11 @@ const reportFile = (type, { period, narrowedTo, range, trips }, onProgress) => (
 
 async function textOf({ rowOf, finish }, trips, onRows) {
   const rows = [];
-  const timeSlice = createTimeSlice(REPORT_SLICE_MS);
-  for (const trip of trips) {
-    rows.push(rowOf(trip));
-    if (!timeSlice.isExpired()) continue;
+  while (rows.length < trips.length) {
+    if (rows.length) await waitForIdle();
+    rows.push(...trips.slice(rows.length, rows.length + ROWS_PER_BATCH).map(rowOf));
     onRows(rows.length);
-    await timeSlice.yieldThread();
   }
-  onRows(rows.length);
   return finish(rows);
 }
 

@@ -66,16 +66,13 @@ test('progress counts each photo, and then the printing', async () => {
   expect(onProgress.mock.calls).toEqual([0, 1, 2, 3].map((done) => [done, 3]));
 });
 
-test('a report lets the screen draw whenever its time slice expires', async () => {
+test('a long report lets the screen draw between batches of rows', async () => {
   const { dispatch } = await aPhone();
-  const report = aReport([aTrip(), aTrip()]);
+  const long = aReport(Array.from({ length: 250 }, () => aTrip()));
   const events = [];
-  let clockMs = Date.now();
-  const clock = jest.spyOn(Date, 'now').mockImplementation(() => (clockMs += 100));
   setTimeout(() => events.push('drawn'), 0);
-  await dispatch(shareReportPdf({ report, onProgress: (done) => events.push(done) }));
-  clock.mockRestore();
-  expect(events).toEqual([0, 1, 'drawn', 2, 2, 3]);
+  await dispatch(shareReportPdf({ report: long, onProgress: (done) => events.push(done) }));
+  expect(events).toEqual([0, 100, 'drawn', 200, 250, 251]);
 });
 
 describe('the photos of a trip PDF', () => {
