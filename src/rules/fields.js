@@ -132,8 +132,8 @@ export const momentField = (description) =>
 /**
  * In a form this is { rows: [{ number, was }], pending }. `was` is the number under which a row is
  * saved, so that a corrected number keeps its marks. `pending` is typed but not yet in the list.
- * A paste can add `refusal`, the errors of `pending`, and `skipped`, the words that it left out.
  * What a pasted list left there comes with its `refusal`, which holds until the text is touched.
+ * `skipped` lists the words that pasted lists left out.
  */
 export const chassisField = (description) =>
   field({
