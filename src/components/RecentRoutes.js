@@ -1,4 +1,4 @@
-import { useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -17,23 +17,20 @@ export default function RecentRoutes({ form, fields }) {
   const pages = useSelector(selectPages);
   const unit = useSelector(selectUnit);
   const routes = useMemo(() => recentRoutes(pages, plateId), [pages, plateId]);
-  // After a change of plate, the route that was tapped last is no longer among `routes`.
-  const lastRoute = useRef({});
   if (!routes.length) return null;
 
   const isFilledByRoute = (name) =>
-    [lastRoute.current, ...routes].some(
-      (route) => fields[name].toInput(route[name]) === form.getValues(name),
-    );
+    form.getValues(name) === fields[name].toInput(form.getValues(`appliedRoute.${name}`));
 
-  function fill(route) {
+  function applyRoute(route) {
     for (const [name, value] of Object.entries(route)) {
       // An empty value clears what another route filled in, but not what the user typed.
       if (value === null && !isFilledByRoute(name)) continue;
       form.setValue(name, fields[name].toInput(value), { shouldDirty: true });
       form.clearErrors(name);
     }
-    lastRoute.current = route;
+    // A form value is stored with the draft, so it outlives this component.
+    form.setValue('appliedRoute', route);
   }
 
   return (
@@ -44,7 +41,12 @@ export default function RecentRoutes({ form, fields }) {
         const detail = [plan, route.client].filter(Boolean).join(' · ');
         const label = [showRoute(route), detail].filter(Boolean).join(', ');
         return (
-          <Tappable key={label} label={label} style={styles.route} onPress={() => fill(route)}>
+          <Tappable
+            key={label}
+            label={label}
+            style={styles.route}
+            onPress={() => applyRoute(route)}
+          >
             <Glyph name="time-outline" color={palette.green} size={18} />
             <View style={styles.text}>
               <Words look="label" tone="good" numberOfLines={2}>

@@ -46,6 +46,12 @@ describe('a recent route without a client', () => {
     expect(getInput('Client')).toHaveDisplayValue('Acme');
   });
 
+  test('keeps a typed client that another route also has', async () => {
+    await fillInputs({ Client: 'Globex' });
+    await pressButton('Bursa → Koper');
+    expect(getInput('Client')).toHaveDisplayValue('Globex');
+  });
+
   test("clears another route's client", async () => {
     await pressButton(/^Bursa → Brno/);
     await pressButton('Bursa → Koper');
@@ -54,6 +60,16 @@ describe('a recent route without a client', () => {
 
   test("clears the client of another plate's route", async () => {
     await pressButton(/^Bursa → Brno/);
+    await selectOption('XY99');
+    await pressButton('Bursa → Riga');
+    expect(getInput('Client')).toHaveDisplayValue('');
+  });
+
+  test("clears the client of another plate's route in a resumed draft", async () => {
+    await pressButton(/^Bursa → Brno/);
+    await setAppState('background');
+    await restartApp(services);
+    await pressButton('Resume');
     await selectOption('XY99');
     await pressButton('Bursa → Riga');
     expect(getInput('Client')).toHaveDisplayValue('');
