@@ -4,7 +4,7 @@ import { overviewOf } from './overview';
 import { tripsByPlate } from './plateHistory';
 import { indexSignersByPoint } from './signers';
 import { VOCABULARIES } from './suggestions';
-import { createTimeSlice } from './timeSlices';
+import { forEachInTimeSlices } from './timeSlices';
 
 /** In priority order. One search keystroke can need the search text of every page. */
 const PAGE_CACHES = [
@@ -19,11 +19,8 @@ const PAGE_CACHES = [
 /** Fills the pages' caches while the UI is idle, so that no first tap or keystroke has to. */
 export async function warmUp(pages) {
   const newestFirst = [...pages].reverse();
-  const timeSlice = createTimeSlice();
-  for (const fillCache of PAGE_CACHES) {
-    for (const page of newestFirst) {
-      fillCache(page);
-      if (timeSlice.isExpired()) await timeSlice.yieldThread();
-    }
-  }
+  const steps = PAGE_CACHES.flatMap((fillCache) =>
+    newestFirst.map((page) => ({ fillCache, page })),
+  );
+  await forEachInTimeSlices(steps, ({ fillCache, page }) => fillCache(page));
 }
