@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useTask } from './useTask';
 
@@ -14,10 +14,9 @@ export function useSharing() {
       setIncludeReceipts(false);
     });
 
-  const receiptsSwitch = {
-    title: 'Include receipts',
-    on: includeReceipts,
-    onChange: setIncludeReceipts,
-  };
+  const receiptsSwitch = useMemo(
+    () => ({ title: 'Include receipts', on: includeReceipts, onChange: setIncludeReceipts }),
+    [includeReceipts],
+  );
   return { share, receiptsSwitch, busy, progress };
 }

@@ -1,29 +1,19 @@
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import ActionButton from '../components/ActionButton';
-import EmptyNote from '../components/EmptyNote';
-import ExpenseTotals from '../components/ExpenseTotals';
-import LongList from '../components/LongList';
 import Page from '../components/Page';
-import Panel from '../components/Panel';
 import ProGate from '../components/ProGate';
 import ProgressNote from '../components/ProgressNote';
-import ReportChoices from '../components/ReportChoices';
+import ReportPreview from '../components/ReportPreview';
 import SideBySide from '../components/SideBySide';
-import SwitchRow from '../components/SwitchRow';
-import TotalsTiles from '../components/TotalsTiles';
-import TripCard from '../components/TripCard';
-import Words from '../components/Words';
 import { useToday } from '../hooks/useClock';
 import { useSharing } from '../hooks/useSharing';
-import { counted } from '../rules/text';
 import { shareReportCsv, shareReportPdf } from '../store/documentActions';
 import { reportOf } from '../store/queries/report';
-import { selectIsPro, selectPages, selectUnit } from '../store/selectors';
+import { selectIsPro, selectPages } from '../store/selectors';
 
-export default function ReportsScreen({ navigation, route }) {
+export default function ReportsScreen({ route }) {
   const pages = useSelector(selectPages);
-  const unit = useSelector(selectUnit);
   const today = useToday();
   const [choices, setChoices] = useState({
     period: 'monthly',
@@ -42,25 +32,6 @@ export default function ReportsScreen({ navigation, route }) {
     );
   }
 
-  const header = (
-    <>
-      <ReportChoices
-        choices={choices}
-        report={report}
-        onChange={(changes) => setChoices({ ...choices, ...changes })}
-      />
-      <TotalsTiles totals={report.totals} unit={unit} />
-      <Panel title="Receipts" flush>
-        <ExpenseTotals trips={report.trips} />
-        <SwitchRow hint="In the next PDF or CSV" {...receiptsSwitch} />
-      </Panel>
-      {report.trips.length > 0 && (
-        <Words look="title" level={2}>
-          {counted(report.trips.length, 'trip')}
-        </Words>
-      )}
-    </>
-  );
   const footer = (
     <>
       {busy && <ProgressNote label="Building the report" percent={progress} />}
@@ -82,23 +53,11 @@ export default function ReportsScreen({ navigation, route }) {
 
   return (
     <Page title="Reports" scrollsItself footer={footer}>
-      <LongList
-        data={report.trips}
-        renderItem={({ item }) => (
-          <TripCard
-            trip={item}
-            onPress={() => navigation.navigate('TripDetail', { tripId: item.id })}
-          />
-        )}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          <EmptyNote
-            icon="calendar-outline"
-            tone="plain"
-            title="No trips in this period"
-            message="A trip counts on the day that it ended."
-          />
-        }
+      <ReportPreview
+        report={report}
+        choices={choices}
+        onChoicesChange={setChoices}
+        receiptsSwitch={receiptsSwitch}
       />
     </Page>
   );
