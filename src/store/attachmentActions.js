@@ -77,7 +77,7 @@ export const attachFile = (target, pick) => async (dispatch, getState) => {
       }),
     );
 
-  const file = { uri: pick.uri, name, mime: pick.mime, extension: extensionOf(pick.name) };
+  const file = { uri: pick.uri, name, extension: extensionOf(pick.name) };
   const id = await dispatch(
     isImage ? storeImage(file, PHOTO, saveRecord) : storeFile(file, saveRecord),
   );

@@ -57,9 +57,9 @@ export const storeFile =
 
 /** As `storeFile`, for an image, which is encoded again first. */
 export const storeImage =
-  ({ uri, name, mime }, encoding, saveRecord) =>
+  ({ uri, name }, encoding, saveRecord) =>
   async (dispatch) => {
-    const encoded = await dispatch(encodeImage({ uri, mime }, encoding)).catch((cause) => {
+    const encoded = await dispatch(encodeImage(uri, encoding)).catch((cause) => {
       throw new Refusal(
         `${name ?? 'The picture'} couldn't be read. It may be damaged, or the phone's storage may be full.`,
         { cause, canRetry: true },

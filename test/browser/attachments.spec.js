@@ -62,6 +62,12 @@ test.describe('a photo', () => {
     });
   }
 
+  test('from a transparent WebP with a .jpg name is stored over white', async ({ app, page }) => {
+    const { buffer } = await picture(page, { name: 'scan.webp' });
+    await attachAndViewPhoto(app, { name: 'scan.jpg', mimeType: 'image/jpeg', buffer });
+    expect(await readPixel(page, await app.share('Share'), 10, 10)).toEqual([255, 255, 255]);
+  });
+
   test('is a thumbnail in the grid', async ({ app, page }) => {
     await app.pick('Library', await picture(page, { width: 1200, height: 900 }));
     expect(await app.getImageSize(app.button(/^Photo 1/).locator('img'))).toBe('400×300');

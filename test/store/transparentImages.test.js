@@ -7,10 +7,10 @@ const trip = makeTrip();
 
 let phone;
 
-function attachPng(alpha) {
+function attachPng(alpha, { name = 'scan.png', mime = 'image/png' } = {}) {
   const rgba = new Uint8Array(4 * EDGE * EDGE).fill(alpha);
   const content = UPNG.encode([rgba.buffer], EDGE, EDGE);
-  return attachPhoto(phone, trip.id, 'waybill', { name: 'scan.png', mime: 'image/png', content });
+  return attachPhoto(phone, trip.id, 'waybill', { name, mime, content });
 }
 
 beforeEach(async () => {
@@ -31,6 +31,19 @@ test('a transparent PNG becomes a JPEG through its flattened copy', async () => 
     format: 'jpeg',
     uri: expect.stringMatching(/\.bmp$/),
   });
+});
+
+test('a transparent PNG with a .jpg name is flattened too', async () => {
+  await attachPng(0, { name: 'scan.jpg', mime: 'image/jpeg' });
+  expect(phone.services.handles.encoded.at(-1).uri).toMatch(/\.bmp$/);
+});
+
+test.each([
+  ['JPEG', 'ffd8ffe100104578696600'],
+  ['HEIC', '000000186674797068656963'],
+])('a %s photo is encoded once, without a preview', async (_format, headerHex) => {
+  await attachPhoto(phone, trip.id, 'waybill', { content: Buffer.from(headerHex, 'hex') });
+  expect(phone.services.handles.encoded).toMatchObject([{ format: 'jpeg' }]);
 });
 
 test('flattening leaves no temporary file', async () => {
