@@ -62,7 +62,17 @@ export const deleteTrip = (id) => async (dispatch) => {
   await dispatch(removeFiles(paths));
 };
 
-// The store freezes what it is given, and the form goes on changing its own values.
-export const keepDraft = (id, values) => commit(draftKept({ id, values: structuredClone(values) }));
+/**
+ * Stores `values` as the draft of trip `id`. The draft is stale, and is skipped, if a write that is
+ * queued ahead of it saves or deletes that trip.
+ */
+export const keepDraft =
+  (id, values) =>
+  (dispatch, _getState, { storage }) => {
+    const committedTrip = selectTrip(storage.engine.getCommittedSlices(), id);
+    // The reducer freezes its payload, and the form keeps mutating `values`.
+    const action = draftKept({ id, values: structuredClone(values) });
+    return dispatch(commit((state) => selectTrip(state, id) === committedTrip && action));
+  };
 
 export const dropDraft = (id) => commit(draftDropped(id));

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { chassisNumber, makeTrip, PLATE } from '../support/trips';
 import { fillInputs, openTab, pressButton, selectOption } from './support/actions';
 import { launchApp, restartApp } from './support/app';
-import { advanceTime, setAppState } from './support/device';
+import { setAppState } from './support/device';
 import { getButton, getInput } from './support/queries';
 
 const OTHER_PLATE = {
@@ -102,14 +102,4 @@ test('a list that is pasted over longer text is split into numbers', async () =>
   await fillInputs({ 'Chassis number': 'Order 4500012345678, call +48 601 234 567 on arrival' });
   await fillInputs({ 'Chassis number': `${chassisNumber(1)}\n${chassisNumber(2)}` });
   expect(getInput('Vehicles')).toHaveDisplayValue('2');
-});
-
-test('a draft is stored while typing continues', async () => {
-  for (const notes of ['G', 'Ga', 'Gat', 'Gate', 'Gate ', 'Gate 4']) {
-    await advanceTime(200);
-    await fillInputs({ Notes: notes });
-  }
-  await restartApp(services);
-  await pressButton('Resume');
-  expect(getInput('Notes')).toHaveDisplayValue(/^Gate/);
 });

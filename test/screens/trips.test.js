@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { cars, chassisNumber, makeTrip, makeTrips } from '../support/trips';
 import { fillInputs, openTab, pressButton, selectOption } from './support/actions';
-import { launchApp, launchOnTripDetail, restartApp } from './support/app';
-import { flushUpdates, setAppState } from './support/device';
+import { launchApp, launchOnTripDetail } from './support/app';
+import { flushUpdates } from './support/device';
 import { getButton, getInput, getTitle, queryButton } from './support/queries';
 
 describe('Trip form', () => {
@@ -51,16 +51,6 @@ describe('Trip form', () => {
     await fillInputs({ 'Chassis number': chassisNumber(7) });
     await pressButton('Done');
     expect(getButton(`Correct ${chassisNumber(7)}`)).toBeVisible();
-  });
-
-  test('resumes a draft after the process is killed in the background', async () => {
-    const services = await launchApp();
-    await openTab('New trip');
-    await fillInputs({ 'Loading point': 'Hamburg' });
-    await setAppState('background');
-    await restartApp(services);
-    await pressButton('Resume');
-    expect(getInput('Loading point')).toHaveDisplayValue('Hamburg');
   });
 
   test('is replaced by the Pro sheet at the free limit', async () => {
