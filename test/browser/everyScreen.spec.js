@@ -16,7 +16,6 @@ const SCREENSHOT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY;
 for (const { name: device, viewport, audited, largeText } of DEVICES) {
   test.describe(`at ${device}`, () => {
     test.use({ viewport });
-    test.slow();
 
     for (const [name, tour] of Object.entries(TOURS)) {
       test(`${name} fits the screen and is accessible`, async ({ app, page }) => {
