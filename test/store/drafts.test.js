@@ -10,17 +10,18 @@ const DRAFT = { startKm: '12o' };
 
 const readStoredDrafts = async (services) => (await launchStore(services)).getState().drafts;
 
-describe('a stored draft', () => {
+describe('a draft from before a restart', () => {
   let store;
   let services;
 
   beforeEach(async () => {
     ({ store, services } = await openPhone({ trips: makeTrips(4) }));
     await store.dispatch(keepDraft(NEW_TRIP_ID, DRAFT));
+    store = await launchStore(services);
   });
 
-  test('survives a restart', async () => {
-    expect(await readStoredDrafts(services)).toEqual({ [NEW_TRIP_ID]: DRAFT });
+  test('is loaded', () => {
+    expect(store.getState().drafts).toEqual({ [NEW_TRIP_ID]: DRAFT });
   });
 
   test('does not count toward the free limit', async () => {
